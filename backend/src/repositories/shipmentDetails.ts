@@ -1,0 +1,59 @@
+import type { Placement, Shipment, ShipmentDetail, TimelineEvent } from '@haulgate/domain';
+import { placementReply, shipmentReply } from '@haulgate/domain/replies';
+import { sql } from 'kysely';
+import type { Database } from '../database/connect';
+import { jsonArray, jsonObject, selectItem, selectItems } from '../database/fragments';
+import { concernJson } from './concerns';
+import { userName } from './users';
+
+const shipmentFields = shipmentReply.keyof().options;
+const ofShipment = 'where org_id = s.org_id and shipment_id = s.id';
+
+// Both read a shipment called s.
+export const shipmentJson = jsonObject<Shipment>('s', shipmentFields);
+export const placementJson = `(
+  select ${jsonObject<Placement>('p', placementReply.keyof().options)} from placements p ${ofShipment}
+)`;
+
+const detailJson = sql.raw(
+  jsonObject<ShipmentDetail>('s', shipmentFields, {
+    createdByName: userName('s', 'created_by'),
+    dispatcherName: userName('s', 'dispatcher_id'),
+    placement: placementJson,
+    concerns: jsonArray(concernJson, `concerns c ${ofShipment} order by raised_at, id`),
+    snapshots: jsonArray(
+      jsonObject<ShipmentDetail['snapshots'][number]>('n', [
+        'id',
+        'shipmentId',
+        'trigger',
+        'createdAt',
+      ]),
+      `snapshots n ${ofShipment} order by seq`,
+    ),
+    timeline: jsonArray(
+      jsonObject<TimelineEvent>('e', [
+        'id',
+        'kind',
+        'at',
+        'actorId',
+        'actorName',
+        'snapshotId',
+        'concernId',
+        'details',
+      ]),
+      `timeline_events e ${ofShipment} order by seq`,
+    ),
+  }),
+);
+
+export const findDetail = (db: Database, orgId: string, id: string) =>
+  selectItem<ShipmentDetail>(
+    db,
+    sql`select ${detailJson} as item from shipments s where org_id = ${orgId} and id = ${id}`,
+  );
+
+export const findDetails = (db: Database, orgId: string, ids: string[]) =>
+  selectItems<ShipmentDetail>(
+    db,
+    sql`select ${detailJson} as item from shipments s where org_id = ${orgId} and id = any(${ids})`,
+  );

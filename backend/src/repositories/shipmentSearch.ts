@@ -1,0 +1,75 @@
+import { latinDigits, searchKey } from '@haulgate/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/connect';
+import type { Condition } from '../database/fragments';
+import { limitTo } from '../database/paging';
+import { matchingTerms } from './terms';
+
+/** A search that matches more places and plates than this is sure to fill a page from recent rows. */
+const broadSearchTerms = 100;
+
+const termColumns = [
+  ['place', 's.origin_term'],
+  ['place', 's.destination_term'],
+  ['plate', 's.plate_term'],
+] as const;
+
+/** "SR-0001" starts a run of references, and "SR-128" also means SR-000128. */
+function referenceRuns(digits: string): Condition[] {
+  const typed = Number(digits);
+  const widths = digits.startsWith('0') ? [6] : [6, 7, 8, 9];
+  const sizes = widths
+    .filter((width) => width > digits.length)
+    .map((width) => 10 ** (width - digits.length));
+  return [1, ...sizes].map(
+    (size) => sql`s.number between ${typed * size} and ${(typed + 1) * size - 1}`,
+  );
+}
+
+function referenceMatches(orgId: string, search: string): Condition[] {
+  const typed = latinDigits(searchKey(search));
+  const [, prefix, digits] = /^#?(sr?|r)?[\s\p{Pd}]*(\d{1,9})?$/u.exec(typed) ?? [];
+  if (prefix) return digits ? referenceRuns(digits) : [sql`true`];
+  if (!digits) return [];
+
+  const holdsDigits = sql`substr(reference, 4) like ${`%${digits}%`}`;
+  // One or two digits turn up within a few hundred rows. More are rare, and need the trigram index.
+  if (digits.length < 3) return [holdsDigits];
+  return [
+    sql`s.number = any(array(select number from shipments where org_id = ${orgId} and ${holdsDigits}))`,
+  ];
+}
+
+/**
+ * Queries whose union is one page of a search. The text is first looked up among the few places
+ * and plates; each of those then reads its own newest shipments, however old or many they are.
+ */
+export async function searchBranches(
+  db: Database,
+  orgId: string,
+  search: string,
+  branch: (match: Condition) => RawBuilder<unknown>,
+): Promise<RawBuilder<unknown>[]> {
+  const matching = matchingTerms(orgId, search);
+  const { rows: terms } = await sql<{
+    id: string;
+    kind: string;
+  }>`${matching} ${limitTo(broadSearchTerms + 1)}`.execute(db);
+  const branches = referenceMatches(orgId, search).map(branch);
+
+  if (terms.length > broadSearchTerms) {
+    const matches = termColumns.map(
+      ([kind, column]) =>
+        sql`${sql.raw(column)} in (select id from (${matching}) t where kind = ${kind})`,
+    );
+    return [...branches, branch(sql`(${sql.join(matches, sql` or `)})`)];
+  }
+
+  for (const [kind, column] of termColumns) {
+    const ids = terms.filter((term) => term.kind === kind).map((term) => term.id);
+    if (ids.length === 0) continue;
+    const newestOfTerm = branch(sql`${sql.raw(column)} = term`);
+    branches.push(sql`(select s.* from unnest(${ids}::uuid[]) term, lateral ${newestOfTerm} s)`);
+  }
+  return branches;
+}

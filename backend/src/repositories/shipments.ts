@@ -1,0 +1,32 @@
+import { openStatuses } from '@haulgate/domain';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Database } from '../database/connect';
+import { literals, selectItems } from '../database/fragments';
+import type { Tables } from '../database/tables';
+
+const shipmentRow = (db: Database, orgId: string, id: string) =>
+  db.selectFrom('shipments').selectAll().where('orgId', '=', orgId).where('id', '=', id);
+
+export const findShipment = (db: Database, orgId: string, id: string) =>
+  shipmentRow(db, orgId, id).executeTakeFirst();
+
+export const lockShipment = (db: Database, orgId: string, id: string) =>
+  shipmentRow(db, orgId, id).forNoKeyUpdate().executeTakeFirst();
+
+export const insertShipment = (db: Database, shipment: Insertable<Tables['shipments']>) =>
+  db.insertInto('shipments').values(shipment).returningAll().executeTakeFirstOrThrow();
+
+export const updateShipment = (
+  db: Database,
+  orgId: string,
+  id: string,
+  patch: Updateable<Tables['shipments']>,
+) =>
+  db.updateTable('shipments').set(patch).where('orgId', '=', orgId).where('id', '=', id).execute();
+
+export const findOpenShipmentIds = (db: Database, orgId: string, dispatcherId: string) =>
+  selectItems<string>(
+    db,
+    sql`select id as item from shipments where org_id = ${orgId} and dispatcher_id = ${dispatcherId}
+      and status in (${sql.raw(literals(openStatuses))}) order by number`,
+  );

@@ -1,0 +1,1 @@
+export { systemPush } from './systemPush';

@@ -1,11 +1,10 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { loadEnvironment, SetupError } from '@haulgate/backend/core/settings';
 import { exitWith } from '@haulgate/backend/core/startUp';
 import getPort from 'get-port';
+import { startExpo } from '../../scripts/expo';
 import { openDemoDatabase } from './demoDatabase';
 import { demoOrganizations, demoPassword } from './demoLogins';
 import { startDevBackend } from './devBackend';
@@ -41,22 +40,7 @@ async function start(): Promise<void> {
     host: lan ? '0.0.0.0' : 'localhost',
   });
 
-  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const expo = spawn(
-    process.execPath,
-    [cli, 'start', '--port', String(appPort), lan ? '--lan' : '--localhost'],
-    {
-      cwd: new URL('..', import.meta.url),
-      stdio: ['ignore', 'inherit', 'inherit'],
-      env: {
-        ...environment,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_PUBLIC_API_PORT: String(apiPort),
-      },
-    },
-  );
+  const expo = startExpo('dev', ['start', '--port', String(appPort), lan ? '--lan' : '--localhost'], { EXPO_PUBLIC_API_PORT: String(apiPort) });
   printWelcome(
     lan ? [...appOrigins, `exp://${hosts[0]}:${appPort} in Expo Go`] : appOrigins.slice(0, 1),
   );

@@ -52,7 +52,10 @@ export async function listCrewOptions(
   const [firstRank, ...firstKey] = query.cursor
     ? decodeCursor(query.cursor, [keyTypes.number, ...Object.values(byName.keys)])
     : [];
-  const filters = masterFilters(shipment.orgId, part, { ...query, active: true });
+  const filters = allOf(
+    masterFilters(shipment.orgId, part, { ...query, active: true }),
+    sql`m.vendor_id not in (select id from vendors where org_id = ${shipment.orgId} and not active)`,
+  );
   const options: Keyed<VehicleOption | Driver>[] = [];
 
   for (const [rank, inRank] of ranks(part, shipment).entries()) {

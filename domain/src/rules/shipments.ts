@@ -1,6 +1,7 @@
 import { invalid, Refusal } from '../refusal';
 import type { Shipment } from '../replies';
-import { phraseKey } from '../typed/text';
+import { plateSpellings } from '../typed/plates';
+import { codeKey, phraseKey, searchKey } from '../typed/text';
 import { isOneOf, milestones, undispatchedStatuses, type EventKind } from '../vocabulary';
 
 export const formatReference = (number: number) => `SR-${String(number).padStart(6, '0')}`;
@@ -13,6 +14,18 @@ export const takesSnapshot = (kind: EventKind) =>
 
 export const isOverdue = (shipment: Pick<Shipment, 'status' | 'requiredDate'>, today: string) =>
   shipment.requiredDate < today && isOneOf(undispatchedStatuses, shipment.status);
+
+/** A search over shipments already at hand, as when offline. */
+export function matchesSearch(
+  { reference, origin, destination, registrationNo }: Shipment,
+  search: string,
+) {
+  const codes = [codeKey(reference), ...plateSpellings(registrationNo ?? '')];
+  return (
+    [origin, destination].some((place) => searchKey(place).includes(searchKey(search))) ||
+    (codeKey(search) !== '' && codes.some((code) => code.includes(codeKey(search))))
+  );
+}
 
 type Plan = Pick<Shipment, 'origin' | 'destination' | 'requiredDate'>;
 

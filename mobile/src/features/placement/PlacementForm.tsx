@@ -1,0 +1,123 @@
+import { draftTerms, mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
+import { useState } from 'react';
+import { isRefusal } from '../../api/failures';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Failure, Notice } from '../../components/Notice';
+import { Awaiting } from '../../components/Placeholder';
+import { Screen, Scroll } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { formatKg } from '../../format/numbers';
+import { formatDay, nameOfDay } from '../../format/times';
+import { brief, dotted, laneName } from '../../format/words';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
+import { useLeave } from '../../navigation/useLeave';
+import { useMe } from '../../store/account';
+import { ShipmentNews } from '../shipments/ShipmentNews';
+import { usePinnedShipment } from '../shipments/usePinnedShipment';
+import { CrewCard } from './CrewCard';
+import { LiveChecklist, liveRules } from './LiveChecklist';
+import { RateCard } from './RateCard';
+import { RecentOnLane } from './RecentOnLane';
+import { submitPlacement } from './submitPlacement';
+import { usePlacementForm } from './usePlacementForm';
+import { Warnings } from './Warnings';
+
+export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
+  const me = useMe();
+  const today = useToday();
+  const leave = useLeave();
+  const { seen, attempt, news } = usePinnedShipment(shipment);
+  const { weightKg, requiredDate, placement: live } = seen;
+  const form = usePlacementForm(seen);
+  const [openedOnDraft, setOpenedOnDraft] = useState(form.hasDraft);
+  const [hasTried, setTried] = useState(false);
+  const missing = liveRules.flatMap((rule) => form.blockers[rule] ?? []).join(' ');
+  const isOpenToMe = mayTakeStep(live ? 'editPlacement' : 'place', me, seen);
+
+  const submit = useAction(async () => {
+    const { vendor, vehicle, driver } = form.crew;
+    const { rate } = form.reading;
+    setTried(true);
+    if (missing || !vendor || !vehicle || !driver || !rate) return;
+    const terms = draftTerms({ vendor, vehicle, driver }, rate, weightKg, live);
+    try {
+      if (!(await attempt((pinned) => submitPlacement(pinned, terms, form.warnings)))) return;
+    } catch (error) {
+      if (isRefusal(error, 'invalid')) void form.check.refetch();
+      throw error;
+    }
+    leave();
+    form.clear();
+  });
+
+  function startOver(): void {
+    form.clear();
+    setOpenedOnDraft(false);
+    setTried(false);
+  }
+
+  const footer = form.isCrewKnown && (
+    <>
+      {hasTried && missing ? (
+        <Notice tone="red" text={missing} />
+      ) : (
+        <Failure error={submit.error} />
+      )}
+      <LiveChecklist blockers={form.blockers} />
+      <Button
+        label={live ? 'Review changes' : 'Go live'}
+        icon={live ? 'swap-horizontal' : 'flash-outline'}
+        needsServer
+        disabled={!isOpenToMe}
+        isBusy={submit.isBusy}
+        onPress={submit.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={live ? 'Edit placement' : 'Placement'} footer={footer}>
+      <Scroll>
+        <Column gap="none">
+          <Text kind="heading">{laneName(seen)}</Text>
+          <Text kind="small">
+            {dotted(
+              seen.reference,
+              formatKg(weightKg),
+              brief(seen.vehicleType),
+              nameOfDay(requiredDate, today) ?? formatDay(requiredDate),
+            )}
+          </Text>
+        </Column>
+        <ShipmentNews events={news} />
+        {!isOpenToMe && (
+          <Notice
+            tone="amber"
+            text={`This shipment is ${seen.status}, so its placement cannot be changed.`}
+          />
+        )}
+        {openedOnDraft && (
+          <Notice
+            tone="blue"
+            text="Your unsent draft is back."
+            action={<Button label="Start over" look="link" onPress={startOver} />}
+          />
+        )}
+        {!live && <RecentOnLane shipmentId={seen.id} onUse={form.repeat} />}
+        {form.isCrewKnown ? (
+          <>
+            <CrewCard shipment={seen} form={form} showsMissing={hasTried} />
+            {form.note !== undefined && <Notice tone="blue" text={form.note} />}
+            <Warnings warnings={form.warnings.filter(({ code }) => code !== 'rate_unusual')} />
+            <RateCard form={form} weightKg={weightKg} showsMissing={hasTried} />
+            <Warnings warnings={form.warnings.filter(({ code }) => code === 'rate_unusual')} />
+          </>
+        ) : (
+          <Awaiting query={form.check} />
+        )}
+      </Scroll>
+    </Screen>
+  );
+}

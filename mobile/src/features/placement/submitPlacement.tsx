@@ -1,0 +1,79 @@
+import {
+  changedFields,
+  needsEditReason,
+  pick,
+  rateOf,
+  termsOf,
+  type EditReason,
+  type PlacementTerms,
+  type PlacementWarning,
+  type ShipmentDetail,
+} from '@haulgate/domain';
+import { isRefusal } from '../../api/failures';
+import { confirm } from '../../navigation/confirm';
+import { openSheet } from '../../navigation/sheets';
+import { changedFacts } from '../history/describeFacts';
+import { editDraft, useDrafts } from './drafts';
+import { sendPlacement } from './placementApi';
+import { ReviewSheet } from './ReviewSheet';
+import { Warnings } from './Warnings';
+
+const accepts = (warnings: PlacementWarning[], { placement }: ShipmentDetail) =>
+  confirm({
+    title: 'Check before you go on',
+    body: <Warnings warnings={warnings} />,
+    yes: placement ? 'Accept and save' : 'Accept and go live',
+    tone: 'primary',
+  });
+
+/** The server may know of a warning that the form did not. It is then shown, and asked about, in turn. */
+async function sendAccepting(
+  warnings: PlacementWarning[],
+  seen: ShipmentDetail,
+  terms: PlacementTerms,
+  reason: EditReason | null,
+): Promise<boolean> {
+  const crewIds = pick(terms, ['vendorId', 'vehicleId', 'driverId']);
+  const acceptWarnings = warnings.map(({ code }) => code);
+  try {
+    await sendPlacement(
+      seen,
+      { ...crewIds, ...rateOf(terms), reason, acceptWarnings },
+      seen.placement !== null,
+    );
+    return true;
+  } catch (error) {
+    if (!isRefusal(error, 'needs_confirmation')) throw error;
+    const { warnings: latest = [] } = error.details;
+    return (await accepts(latest, seen)) && sendAccepting(latest, seen, terms, reason);
+  }
+}
+
+/** Goes live or saves an edit, asking what must be asked. Answers false if the dispatcher backed out. */
+export async function submitPlacement(
+  seen: ShipmentDetail,
+  terms: PlacementTerms,
+  warnings: PlacementWarning[],
+): Promise<boolean> {
+  if (!seen.placement) {
+    return (
+      (warnings.length === 0 || (await accepts(warnings, seen))) &&
+      sendAccepting(warnings, seen, terms, null)
+    );
+  }
+
+  const before = termsOf(seen.placement);
+  if (changedFields(before, terms).length === 0) return true;
+  const review = await openSheet<{ reason: EditReason | null }>((close) => (
+    <ReviewSheet
+      changes={changedFacts({ before, after: terms })}
+      warnings={warnings}
+      needsReason={needsEditReason(seen.status)}
+      lastReason={useDrafts.getState()[seen.id]?.reason ?? null}
+      onSave={close}
+    />
+  ));
+  if (!review) return false;
+  editDraft(seen.id, review);
+  return sendAccepting(warnings, seen, terms, review.reason);
+}

@@ -1,0 +1,90 @@
+import {
+  crewBlockers,
+  placementWarnings,
+  type Crew,
+  type Driver,
+  type LanePlacement,
+  type MasterKind,
+  type ShipmentDetail,
+  type Vehicle,
+  type VehicleOption,
+  type Vendor,
+} from '@haulgate/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useMe } from '../../store/account';
+import {
+  chooseDriver,
+  chooseVehicle,
+  chooseVendor,
+  repeatCrew,
+  type CrewChange,
+} from './crewChoices';
+import { editDraft, useDrafts, type Draft } from './drafts';
+import { checkQuery } from './placementApi';
+import { asTypedRate, readRate, type TypedRate } from './typedRate';
+
+/** The placement form's values: the draft over the live placement, if any, with the rules applied. */
+export function usePlacementForm({ id, weightKg, placement: live }: ShipmentDetail) {
+  const { currency } = useMe().organization;
+  const draft = useDrafts((drafts) => drafts[id]);
+  const [note, setNote] = useState<string>();
+
+  const startingRate: TypedRate = live
+    ? asTypedRate(live)
+    : { amount: '', rateBasis: 'trip', currency, distance: '' };
+  const typedRate: TypedRate = { ...startingRate, ...draft };
+  const reading = readRate(typedRate);
+
+  const idOf = (part: MasterKind) => (draft?.crew ? draft.crew[part]?.id : live?.[`${part}Id`]);
+  const check = useQuery(
+    checkQuery(id, {
+      vendorId: idOf('vendor'),
+      vehicleId: idOf('vehicle'),
+      driverId: idOf('driver'),
+      currency: typedRate.currency,
+    }),
+  );
+  // The server's copy knows of a driver deactivated, or a truck taken, since it was picked.
+  const { vendor = null, vehicle = null, driver = null } = check.data ?? draft?.crew ?? {};
+  const crew: Crew = { vendor, vehicle, driver };
+  const laneTotals = check.data?.laneTotals ?? [];
+
+  function apply(change: CrewChange, edits: Draft = {}): void {
+    setNote(change.note);
+    editDraft(id, { ...edits, crew: change.crew });
+  }
+
+  return {
+    crew,
+    note,
+    typedRate,
+    reading,
+    check,
+    hasDraft: draft !== undefined,
+    isCrewKnown: !live || check.data !== undefined || draft?.crew !== undefined,
+    isLastDriver: draft?.driverSource === 'lastDriver',
+    blockers: {
+      ...crewBlockers({ ...crew, live }),
+      rate: reading.amountProblem ?? reading.distanceProblem,
+    },
+    warnings: placementWarnings({ ...crew, rate: reading.rate, weightKg, laneTotals, live }),
+    setRate: (edits: Partial<TypedRate>) => editDraft(id, edits),
+    setVendor: (chosen: Vendor) => apply(chooseVendor(crew, chosen)),
+    setDriver: (chosen: Driver) => apply(chooseDriver(crew, chosen), { driverSource: 'picked' }),
+    setVehicle: (chosen: Vehicle & Partial<VehicleOption>) => {
+      const change = chooseVehicle(crew, chosen, draft?.driverSource === 'picked');
+      const isLastDriver = chosen.lastDriver && change.crew.driver === chosen.lastDriver;
+      const source = draft?.driverSource === 'picked' ? 'picked' : undefined;
+      apply(change, { driverSource: isLastDriver ? 'lastDriver' : source });
+    },
+    repeat: (earlier: LanePlacement) =>
+      apply(repeatCrew(earlier), { ...asTypedRate(earlier), driverSource: undefined }),
+    clear: () => {
+      setNote(undefined);
+      editDraft(id, null);
+    },
+  };
+}
+
+export type PlacementFormState = ReturnType<typeof usePlacementForm>;

@@ -1,0 +1,144 @@
+import {
+  pick,
+  readWeight,
+  requestFieldNames,
+  requestFields,
+  requestProblems,
+  shiftDay,
+  type RequestFields,
+} from '@haulgate/domain';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { DayInput } from '../../components/DayInput';
+import { BoundText } from '../../components/form/BoundText';
+import { Submit } from '../../components/form/Submit';
+import { typedNumber } from '../../components/form/typedNumber';
+import { useServerForm } from '../../components/form/useServerForm';
+import { Labelled } from '../../components/Labelled';
+import { Row } from '../../components/Layout';
+import { Screen, Scroll } from '../../components/Screen';
+import { useToday } from '../../hooks/useClock';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { SuggestedText } from './SuggestedText';
+
+const typedRequest = requestFields.extend({
+  weightKg: typedNumber('weight', readWeight, requestFields.shape.weightKg),
+});
+
+const blank = {
+  origin: '',
+  destination: '',
+  material: '',
+  weightKg: '',
+  vehicleType: '',
+  requiredDate: '',
+  notes: '',
+};
+
+const asTyped = (saved: RequestFields) => ({
+  ...pick(saved, requestFieldNames),
+  weightKg: String(saved.weightKg),
+  notes: saved.notes ?? '',
+});
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  saved?: RequestFields;
+  onSave: (request: RequestFields) => Promise<void>;
+  children?: ReactNode;
+}
+
+export function RequestForm({ title, submitLabel, saved, onSave, children }: Props) {
+  const today = useToday();
+  const schema = typedRequest.superRefine((request, context) => {
+    for (const [field, message] of Object.entries(requestProblems(request, today, saved))) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
+  });
+  const { form, control, submit, thenFocus } = useServerForm(
+    schema,
+    saved ? asTyped(saved) : blank,
+    onSave,
+  );
+  const {
+    field: { ref: dateRef, ...date },
+    fieldState: dateState,
+  } = useController({ control, name: 'requiredDate' });
+  const scroll = useRef<ScrollView>(null);
+  // The date has no text field to focus, so moving to its error means scrolling to it.
+  useImperativeHandle(dateRef, () => ({ focus: () => scroll.current?.scrollToEnd() }));
+  useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+
+  // After a conflict, the fields that were not typed in take their newly saved values.
+  useEffect(() => {
+    if (saved) form.reset(asTyped(saved), { keepDirtyValues: true });
+  }, [form, saved]);
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {children}
+          <Submit label={submitLabel} action={submit} />
+        </>
+      }
+    >
+      <Scroll ref={scroll}>
+        <SuggestedText
+          control={control}
+          name="origin"
+          label="Origin"
+          suggests="place"
+          autoCapitalize="words"
+          {...thenFocus('destination')}
+        />
+        <SuggestedText
+          control={control}
+          name="destination"
+          label="Destination"
+          suggests="place"
+          autoCapitalize="words"
+          {...thenFocus('material')}
+        />
+        <BoundText control={control} name="material" label="Material" {...thenFocus('weightKg')} />
+        <BoundText
+          control={control}
+          name="weightKg"
+          label="Weight (kg)"
+          inputMode="decimal"
+          {...thenFocus('vehicleType')}
+        />
+        <SuggestedText
+          control={control}
+          name="vehicleType"
+          label="Vehicle type"
+          suggests="vehicleType"
+        />
+        <Labelled label="Required date" error={dateState.error?.message}>
+          <DayInput
+            label="Required date"
+            value={date.value}
+            onChange={date.onChange}
+            earliest={today}
+            isWrong={dateState.invalid}
+          />
+          <Row wraps>
+            {Object.entries({ Today: today, Tomorrow: shiftDay(today, 1) }).map(([label, day]) => (
+              <Chip
+                key={label}
+                label={label}
+                isOn={date.value === day}
+                onPress={() => date.onChange(day)}
+              />
+            ))}
+          </Row>
+        </Labelled>
+        <BoundText control={control} name="notes" label="Notes (optional)" multiline />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { UserNotification } from '@haulgate/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { Submit } from '../../components/form/Submit';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { markRead, notificationsQuery } from '../../features/notifications/notificationApi';
+import { NotificationRow } from '../../features/notifications/NotificationRow';
+import { PushBanner } from '../../features/notifications/PushNotices';
+import { useAction } from '../../hooks/useAction';
+
+const renderRow = (notification: UserNotification) => (
+  <NotificationRow notification={notification} />
+);
+
+export function InboxScreen() {
+  const query = useInfiniteQuery(notificationsQuery);
+  const markAll = useAction(() => markRead());
+  const hasUnread = Boolean(query.data?.pages[0]?.unreadCount);
+  return (
+    <Screen
+      title="Notifications"
+      loadedAt={query.dataUpdatedAt}
+      footer={
+        hasUnread && (
+          <Submit label="Mark all read" icon="checkmark-done" look="soft" action={markAll} />
+        )
+      }
+    >
+      <PushBanner />
+      <PagedList
+        query={query}
+        renderRow={renderRow}
+        empty={{
+          icon: 'notifications-outline',
+          title: 'No notifications yet',
+          hint: 'News of your shipments and their concerns arrives here.',
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const violet = '#4A3FD8';
 const identifier = 'app.haulgate';
@@ -7,7 +8,29 @@ const serverUrl = process.env.PUBLIC_URL?.trim().replace(/\/$/, '');
 if (serverUrl && !serverUrl.startsWith('https://'))
   throw new Error('PUBLIC_URL must be an https address.');
 
-export default {
+// Expo's template and the libraries ask for these: files, biometrics, FCM and launcher badges.
+const blockedPermissions = Object.entries({
+  android: [
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'READ_APP_BADGE',
+  ],
+  'com.google.android.c2dm': ['RECEIVE'],
+  'com.anddoes.launcher': ['UPDATE_COUNT'],
+  'com.htc.launcher': ['READ_SETTINGS', 'UPDATE_SHORTCUT'],
+  'com.huawei.android.launcher': ['CHANGE_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.majeur.launcher': ['UPDATE_BADGE'],
+  'com.oppo.launcher': ['READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.sec.android.provider.badge': ['READ', 'WRITE'],
+  'com.sonyericsson.home': ['BROADCAST_BADGE'],
+  'com.sonymobile.home': ['PROVIDER_INSERT_BADGE'],
+  'me.everything.badger': ['BADGE_COUNT_READ', 'BADGE_COUNT_WRITE'],
+}).flatMap(([owner, names]) => names.map((name) => `${owner}.permission.${name}`));
+
+const config: ExpoConfig = {
   name: 'Haulgate',
   slug: 'haulgate',
   scheme: 'haulgate',
@@ -33,13 +56,7 @@ export default {
       monochromeImage: './assets/mark.png',
       backgroundColor: violet,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-    ],
+    blockedPermissions,
   },
   web: {
     favicon: './assets/favicon.png',
@@ -56,4 +73,10 @@ export default {
     ['expo-notifications', { icon: './assets/alert.png', color: violet }],
     'expo-background-task',
   ],
-} satisfies ExpoConfig;
+};
+
+// expo-notifications asks for Apple's push service, which local notifications do not use.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});

@@ -6,12 +6,12 @@ import { getManifest } from 'workbox-build';
 import backend from '../backend/package.json';
 import { fromRoot, runExpo, treeShaking } from './expo';
 
-const web = fromRoot('dist/web');
+const web = fromRoot('backend/dist/web');
 
 const buildServer = () =>
   build({
     entryPoints: [fromRoot('backend/src/main.ts')],
-    outfile: fromRoot('dist/server/main.mjs'),
+    outfile: fromRoot('backend/dist/server/main.mjs'),
     bundle: true,
     platform: 'node',
     format: 'esm',
@@ -46,9 +46,9 @@ async function compressWeb(): Promise<void> {
   }
 }
 
-await rm(fromRoot('dist'), { recursive: true, force: true });
+await rm(fromRoot('backend/dist'), { recursive: true, force: true });
 await buildServer();
 await runExpo('mobile', ['export', '--platform', 'web', '--output-dir', web], treeShaking);
 await buildWorker();
 await compressWeb();
-console.log('Built dist/server and dist/web.');
+console.log('Built backend/dist.');

@@ -10,7 +10,10 @@ const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 /** With these, Expo's CLI calls no outside host. */
 const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-export const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+export const treeShaking = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
 
 export const startExpo = (project: string, args: string[], env: NodeJS.ProcessEnv = {}) =>
   spawn(process.execPath, [cli, ...args], {

@@ -40,7 +40,11 @@ async function start(): Promise<void> {
     host: lan ? '0.0.0.0' : 'localhost',
   });
 
-  const expo = startExpo('dev', ['start', '--port', String(appPort), lan ? '--lan' : '--localhost'], { EXPO_PUBLIC_API_PORT: String(apiPort) });
+  const expo = startExpo(
+    'dev',
+    ['start', '--port', String(appPort), lan ? '--lan' : '--localhost'],
+    { EXPO_PUBLIC_API_PORT: String(apiPort) },
+  );
   printWelcome(
     lan ? [...appOrigins, `exp://${hosts[0]}:${appPort} in Expo Go`] : appOrigins.slice(0, 1),
   );

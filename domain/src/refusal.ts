@@ -1,6 +1,6 @@
+import type { z } from 'zod';
 import { messages } from './messages';
 import type { PlacementWarning } from './replies';
-import type * as z from './zod';
 
 const statusByCode = {
   transition_not_allowed: 400,

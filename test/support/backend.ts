@@ -1,7 +1,8 @@
 import { CompiledQuery } from 'kysely';
 import { createDatabase } from '../../dev/server/databases';
 import { startDevBackend } from '../../dev/server/devBackend';
-import { apiClient, overHttp } from './client';
+import { apiClient } from './client';
+import { overHttp } from './http';
 
 export const sqlOn =
   ({ db }) =>

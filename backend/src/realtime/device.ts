@@ -1,4 +1,4 @@
-import { closeCodes, type ServerMessage } from '@haulgate/domain';
+import type { ServerMessage } from '@haulgate/domain';
 import type { WebSocket } from 'ws';
 import type { Caller, Context } from '../core/context';
 import { collectDelivery } from '../services/notifications/collectDelivery';
@@ -51,7 +51,8 @@ export class Device {
       this.isDelivering = false;
       if (this.mayHaveMore) this.deliver();
     } catch {
-      this.close(closeCodes.unavailable);
+      // The database is away. The hub's sweep tries again.
+      this.isDelivering = false;
     }
   }
 }

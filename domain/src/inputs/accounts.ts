@@ -1,7 +1,7 @@
+import { z } from 'zod';
 import { isTimeZone } from '../days';
 import { codeKey } from '../typed/text';
 import { roles } from '../vocabulary';
-import * as z from '../zod';
 import { characterCount, currency, email, id, isStorable, line } from './fields';
 
 const passwordLength = 'Use a password of 12 to 128 characters.';

@@ -1,5 +1,5 @@
+import { z } from 'zod';
 import { concernCategories, severities } from '../vocabulary';
-import * as z from '../zod';
 import { id, paragraph, versioned } from './fields';
 
 export const concernFields = z.object({

@@ -1,7 +1,7 @@
+import { z } from 'zod';
 import { currencies, hasAtMostTwoDecimals } from '../money';
 import { isPhone } from '../typed/phones';
 import { codeKey, collapseSpaces, plainForm } from '../typed/text';
-import * as z from '../zod';
 
 export const textLimit = 500;
 

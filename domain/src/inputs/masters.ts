@@ -1,4 +1,4 @@
-import * as z from '../zod';
+import { z } from 'zod';
 import { code, id, kilograms, line, phone } from './fields';
 
 const active = z.boolean();

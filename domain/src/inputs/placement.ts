@@ -1,5 +1,5 @@
+import { z } from 'zod';
 import { editReasons, rateBases, warningCodes } from '../vocabulary';
-import * as z from '../zod';
 import { currency, id, quantity, versioned } from './fields';
 
 export const rateAmountField = quantity(

@@ -1,4 +1,4 @@
-import * as z from '../zod';
+import { z } from 'zod';
 import { day, id, kilograms, line, optionalParagraph, versioned } from './fields';
 
 export const requestFields = z.object({

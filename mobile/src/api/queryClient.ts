@@ -20,7 +20,7 @@ queryClient.setQueryDefaults(['shipment'], keptOffline);
 /** The live socket says when these go stale. The others are read again whenever they are shown. */
 const liveGroups = ['shipments', 'shipment', 'concerns', 'snapshots', 'notifications'] as const;
 
-/** Reads are grouped by what makes them stale. A shipment's own group is followed by its id. */
+/** Reads are grouped by what makes them stale. One shipment or concern adds its id. */
 type Group = (typeof liveGroups)[number] | 'masters' | 'suggestions' | 'users' | 'audit';
 type Topic = [Group, string?];
 

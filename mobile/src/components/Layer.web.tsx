@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import type { LayerProps } from './Layer';
 
@@ -8,24 +8,20 @@ export function Layer({ style, onEscape, children }: LayerProps) {
   const root = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      const layer = root.current;
-      if (!layer) return;
-      layer.inert = false;
-      // Returning to a text field would raise a phone's keyboard unasked.
-      const control = lastFocused.current?.closest<HTMLElement>('button');
-      if (!layer.contains(document.activeElement))
-        (control?.isConnected ? control : layer).focus({ preventScroll: true });
-      return () => {
-        layer.inert = true;
-      };
-    }, []),
-  );
+  const isOnTop = useIsFocused();
+
+  useEffect(() => {
+    const layer = root.current;
+    if (!isOnTop || !layer || layer.contains(document.activeElement)) return;
+    // Returning to a text field would raise a phone's keyboard unasked.
+    const button = lastFocused.current?.closest('button');
+    (button?.isConnected ? button : layer).focus({ preventScroll: true });
+  }, [isOnTop]);
 
   return (
     <div
       ref={root}
+      inert={!isOnTop}
       tabIndex={-1}
       onFocus={(event) => (lastFocused.current = event.target)}
       // In the capture phase, because react-native-web's text fields stop their key events.

@@ -1,4 +1,4 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { tabNames } from '../features/shipments/statusTabs';
 import { launchLink } from '../services/launchLink';
 import type { Routes } from './routes';
@@ -31,9 +31,20 @@ export const links: LinkingOptions<Routes> = {
       Audit: 'audit',
     },
   },
+  // A form reloaded by its address still has its shipment to go back to.
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    const routes = state?.routes.flatMap((route) =>
+      ['Placement', 'EditRequest'].includes(route.name)
+        ? [{ name: 'Shipment', params: route.params }, route]
+        : route,
+    );
+    return routes && { routes, index: routes.length - 1 };
+  },
   // A sheet has no address of its own: a reload lands on the screen beneath it.
   getPathFromState(state, options) {
     const routes = state.routes.filter(({ name }) => name !== 'Sheet');
+    if (routes.length === 0) return '/';
     return getPathFromState({ routes, index: routes.length - 1 } as typeof state, options);
   },
 };

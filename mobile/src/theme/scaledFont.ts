@@ -4,4 +4,5 @@ import { PixelRatio } from 'react-native';
 export const scaledFont = (points: number): number => points;
 
 /** A length that grows with the text. */
-export const scaledLength = (points: number): number => points * Math.min(PixelRatio.getFontScale(), 2);
+export const scaledLength = (points: number): number =>
+  points * Math.min(PixelRatio.getFontScale(), 2);

@@ -22,6 +22,7 @@ import { forgetDrafts, loadDrafts } from '../placement/drafts';
 
 let stopOfflineCopy: (() => void) | undefined;
 let clearing: Promise<unknown> | undefined;
+let hasHadUser = false;
 let restoring: Promise<void> | undefined;
 
 async function admit(profile: Profile): Promise<void> {
@@ -41,7 +42,7 @@ const revokeWhenAble = () => void revoke().catch(() => undefined);
 
 /** Clears the device at once, with or without a network. */
 export async function signOut(farewell: string | null = null): Promise<void> {
-  if (useAccount.getState().profile) forgetLaunchLink();
+  hasHadUser ||= useAccount.getState().profile !== null;
   useAccount.setState(({ era }) => ({ profile: null, farewell, era: era + 1 }));
   stopOfflineCopy?.();
   queryClient.clear();
@@ -65,6 +66,7 @@ async function activeProfile(reading: Promise<Profile>): Promise<Profile | undef
 
 async function enter(path: string, input: SignInInput | InvitationInput): Promise<void> {
   if (useAccount.getState().profile) await signOut();
+  if (hasHadUser) forgetLaunchLink();
   await clearing;
   // First, or in a browser it would revoke the new cookie.
   await revoke();

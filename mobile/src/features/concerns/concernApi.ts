@@ -6,20 +6,30 @@ import { queryClient, recordQuery, refresh } from '../../api/queryClient';
 import { reloadShipment } from '../shipments/shipmentApi';
 
 export const concernQuery = (id: string) =>
-  recordQuery<ConcernDetail>({ topic: ['concerns'], path: `/concerns/${id}`, isKept: true });
+  recordQuery<ConcernDetail>({ topic: ['concerns', id], path: `/concerns/${id}`, isKept: true });
 
 export const heldConcern = (id: string) => queryClient.getQueryData(concernQuery(id).queryKey);
+
+export const refreshConcernsOf = (shipmentId: string) =>
+  Promise.all(
+    queryClient
+      .getQueriesData<ConcernDetail>({ queryKey: ['concerns'] })
+      .flatMap(([, concern]) =>
+        concern?.shipmentId === shipmentId ? refresh('concerns', concern.id) : [],
+      ),
+  );
 
 async function write(shipmentId: string, path: string, body: object): Promise<ConcernDetail> {
   try {
     const concern = await api.post<ConcernDetail>(path, body);
     queryClient.setQueryData(concernQuery(concern.id).queryKey, concern);
-    void refresh('shipment', shipmentId);
     void refresh('shipments');
+    // The step advanced the shipment's version, which the user's next step must carry.
+    await refresh('shipment', shipmentId);
     return concern;
   } catch (error) {
     if (isRefusal(error, 'version_conflict'))
-      await Promise.all([reloadShipment(shipmentId), refresh('concerns')]);
+      await Promise.all([reloadShipment(shipmentId), refreshConcernsOf(shipmentId)]);
     throw error;
   }
 }

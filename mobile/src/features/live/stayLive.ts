@@ -1,6 +1,7 @@
 import { keepSocketOpen } from '../../api/liveSocket';
 import { refresh } from '../../api/queryClient';
 import { reloadProfile } from '../auth/session';
+import { refreshConcernsOf } from '../concerns/concernApi';
 import { takeDelivery } from '../notifications/alerts';
 import { askForAlerts, registerDevice } from '../notifications/pushStatus';
 import { stockTabs } from '../shipments/stockForOffline';
@@ -27,7 +28,7 @@ const quietly = (work: () => Promise<unknown>) => void work().catch(() => undefi
 export function stayLive(): () => void {
   const ending = new AbortController();
   const refreshLists = paced(
-    () => Promise.all([refresh('shipments'), refresh('concerns'), refresh('masters')]),
+    () => Promise.all([refresh('shipments'), refresh('masters')]),
     1000,
     ending.signal,
   );
@@ -46,6 +47,7 @@ export function stayLive(): () => void {
           return quietly(registerDevice);
         case 'shipment_changed':
           void refresh('shipment', message.shipmentId);
+          void refreshConcernsOf(message.shipmentId);
           refreshLists();
           return restock();
         case 'notifications_changed':

@@ -5,9 +5,9 @@ import { Column } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { formatRate } from '../../format/numbers';
-import { formatDay } from '../../format/times';
+import { dayOnDevice, formatDay } from '../../format/times';
 import { brief, dotted } from '../../format/words';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, scaledLength, space, themedStyles } from '../../theme';
 import { availabilityOf } from '../masters/Standing';
 import { laneQuery } from './placementApi';
 
@@ -41,7 +41,9 @@ export function RecentOnLane({
                 <Text kind="strong" numberOfLines={1}>
                   {earlier.vendor.name}
                 </Text>
-                <Text kind="small">{dotted(formatRate(earlier), formatDay(earlier.liveAt))}</Text>
+                <Text kind="small">
+                  {dotted(formatRate(earlier), formatDay(dayOnDevice(new Date(earlier.liveAt))))}
+                </Text>
                 <Text kind="small">
                   {`${brief(earlier.vehicle.registrationNo)} · `}
                   <Text kind="label" tone={availability.tone === 'green' ? 'green' : 'text'}>

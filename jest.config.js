@@ -1,0 +1,10 @@
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/mobile'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/mobile/nativeModules.ts'],
+    moduleNameMapper: { '^uuid$': require.resolve('uuid', { paths: [`${__dirname}/mobile`] }) },
+  })),
+};

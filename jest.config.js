@@ -5,6 +5,7 @@ module.exports = {
     roots: ['<rootDir>/test/mobile'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/mobile/nativeModules.ts'],
-    moduleNameMapper: { '^uuid$': require.resolve('uuid', { paths: [`${__dirname}/mobile`] }) },
+    // The phone presets pick uuid's ES module build, which Jest cannot load.
+    moduleNameMapper: { '^uuid$': require.resolve('uuid', { paths: ['./mobile'] }) },
   })),
 };

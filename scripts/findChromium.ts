@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { SetupError } from '@haulgate/backend/core/settings';
+import { loadEnvironment, SetupError } from '@haulgate/backend/core/settings';
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = loadEnvironment();
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     PATH.split(delimiter).map((folder) => join(folder, name)),
   );

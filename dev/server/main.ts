@@ -28,7 +28,7 @@ function printWelcome(addresses: string[]): void {
 
 async function start(): Promise<void> {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
-  const environment = loadEnvironment();
+  loadEnvironment();
   const databaseUrl = await openDemoDatabase();
   const [apiPort, appPort] = [await getPort({ port: 4000 }), await getPort({ port: 8081 })];
   const hosts = lan ? [lanAddress(), 'localhost'] : ['localhost', '127.0.0.1'];

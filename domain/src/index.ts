@@ -2,7 +2,7 @@ export * from './days';
 export * from './facts';
 export * from './inputs/accounts';
 export * from './inputs/concerns';
-export { characterCount, id as idField, textLimit, versioned } from './inputs/fields';
+export { id as idField, versioned } from './inputs/fields';
 export * from './inputs/masters';
 export * from './inputs/placement';
 export * from './inputs/shipments';

@@ -9,7 +9,6 @@ export const holdingStatuses = ['placed', 'received', 'loaded'] as const;
 export const undispatchedStatuses = ['requested', 'acknowledged', ...holdingStatuses] as const;
 export const openStatuses = [...undispatchedStatuses, 'dispatched'] as const;
 export const statuses = [...openStatuses, 'closed', 'cancelled'] as const;
-export type OpenStatus = (typeof openStatuses)[number];
 export type Status = (typeof statuses)[number];
 
 export const rateBases = ['trip', 'ton', 'km'] as const;
@@ -34,10 +33,8 @@ export const warningCodes = [
 export type WarningCode = (typeof warningCodes)[number];
 
 export const concernCategories = ['delay', 'damage', 'documentation', 'rate', 'other'] as const;
-export type ConcernCategory = (typeof concernCategories)[number];
 
 export const severities = ['low', 'medium', 'high'] as const;
-export type Severity = (typeof severities)[number];
 
 export const concernStates = ['open', 'escalated', 'resolved'] as const;
 export type ConcernState = (typeof concernStates)[number];

@@ -22,6 +22,13 @@ test('the form suggests earlier places, and asks before discarding', async ({
   await expect(phone.button('New request')).toBeVisible();
 });
 
+test('an empty form moves to its first error', async ({ team, openPhone }) => {
+  const phone = await openPhone(team.bu);
+  await phone.tap('New request', 'Send request');
+  await expect(phone.page.getByRole('alert')).toHaveCount(6);
+  await expect(phone.field('Origin')).toBeFocused();
+});
+
 test('an edit survives a conflict, and a request can be cancelled', async ({ team, openPhone }) => {
   const shipment = await shipmentIn(team, 'requested');
   const phone = await openPhone(team.bu, at(shipment));

@@ -78,7 +78,7 @@ const tours = {
     ['invite', 'Invite user'],
     ['user', 'Dismiss', /^Test bu/],
     ['invitation-link', 'Issue a new invitation'],
-    ['audit', 'Done', 'Back', 'Back', /^Audit log/, /changed the placement/],
+    ['audit', 'Done', 'Back', 'Back', /^Audit log/, /raised SR-000003/],
     ['audit-dates', 'Dates'],
     ['audit-shipment', 'Dismiss', 'Shipment'],
   ],

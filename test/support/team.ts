@@ -6,7 +6,7 @@ export const password = 'a password for tests';
 
 export const newEmail = (name) => `${name}.${randomUUID().slice(0, 8)}@test.example`;
 
-export async function join(send, { inviteCode }) {
+async function join(send, { inviteCode }) {
   const tokens = await apiClient(send).post('/auth/accept-invite', { code: inviteCode, password });
   const client = apiClient(send, tokens.accessToken);
   return { ...(await client.get('/me')), ...client, tokens };

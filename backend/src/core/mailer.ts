@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { isLocalHost } from './addresses';
 
-export interface Mail {
+interface Mail {
   to: { name: string; address: string };
   subject: string;
   text: string;

@@ -21,8 +21,7 @@ export interface Ordering {
   descending?: boolean;
 }
 
-export const encodeCursor = (key: unknown[]) =>
-  Buffer.from(JSON.stringify(key)).toString('base64url');
+const encodeCursor = (key: unknown[]) => Buffer.from(JSON.stringify(key)).toString('base64url');
 
 export function decodeCursor(cursor: string, types: z.ZodType[]): unknown[] {
   try {

@@ -3,7 +3,7 @@ import { currencies, hasAtMostTwoDecimals } from '../money';
 import { isPhone } from '../typed/phones';
 import { codeKey, collapseSpaces, plainForm } from '../typed/text';
 
-export const textLimit = 500;
+const textLimit = 500;
 
 // PostgreSQL cannot store a NUL or half of a surrogate pair, and nobody can read a control code.
 export const isStorable = (text: string) => !/[^\P{Cc}\s]|\p{Cs}/u.test(text);

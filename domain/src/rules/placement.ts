@@ -9,6 +9,7 @@ import type {
   Vehicle,
   Vendor,
 } from '../replies';
+import { brief } from '../typed/text';
 import {
   holdingStatuses,
   isOneOf,
@@ -45,7 +46,7 @@ export function crewBlockers({ live, ...crew }: Crew & Pick<Proposal, 'live'>) {
   const keepsVendor = vendor !== null && vendor.id === live?.vendorId;
 
   if (!vendor) blockers.vendor = 'Choose a vendor.';
-  else if (!vendor.active && !keepsVendor) blockers.vendor = `${vendor.name} is not active.`;
+  else if (!vendor.active && !keepsVendor) blockers.vendor = `${brief(vendor.name)} is not active.`;
 
   for (const part of ['vehicle', 'driver'] as const) {
     const member = crew[part];
@@ -54,10 +55,10 @@ export function crewBlockers({ live, ...crew }: Crew & Pick<Proposal, 'live'>) {
       continue;
     }
     if (keepsVendor && member.id === live[`${part}Id`]) continue;
-    const name = masterName(member);
+    const name = brief(masterName(member));
     if (!member.active) blockers[part] = `${name} is not active.`;
     else if (vendor && member.vendorId !== vendor.id) {
-      blockers[part] = `${name} does not belong to ${vendor.name}.`;
+      blockers[part] = `${name} does not belong to ${brief(vendor.name)}.`;
     }
   }
   return blockers;
@@ -91,7 +92,7 @@ export function placementWarnings(proposal: Proposal): PlacementWarning[] {
   for (const part of ['vehicle', 'driver'] as const) {
     const member = proposal[part];
     if (member?.engagement && isHeld(member.engagement) && member.id !== live?.[`${part}Id`]) {
-      const message = `${masterName(member)} is already on ${member.engagement.reference}.`;
+      const message = `${brief(masterName(member))} is already on ${member.engagement.reference}.`;
       warnings.push({ code: `${part}_busy`, message });
     }
   }

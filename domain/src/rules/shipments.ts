@@ -1,10 +1,13 @@
 import { invalid, Refusal } from '../refusal';
 import type { Shipment } from '../replies';
 import { plateSpellings } from '../typed/plates';
-import { codeKey, phraseKey, searchKey } from '../typed/text';
+import { brief, codeKey, phraseKey, searchKey } from '../typed/text';
 import { isOneOf, milestones, undispatchedStatuses, type EventKind } from '../vocabulary';
 
 export const formatReference = (number: number) => `SR-${String(number).padStart(6, '0')}`;
+
+export const laneName = ({ origin, destination }: Pick<Shipment, 'origin' | 'destination'>) =>
+  `${brief(origin)} → ${brief(destination)}`;
 
 /** Tab and bell counts stop here, so that counting costs the same however long a queue grows. */
 export const countLimit = 1000;

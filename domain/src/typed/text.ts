@@ -39,3 +39,9 @@ export const codeKey = (text: string) =>
   latinDigits(plainForm(text))
     .toUpperCase()
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+/** Shortens one part of a line, so that a long one cannot push the others out of sight. */
+export function brief(text: string): string {
+  const characters = Array.from(text);
+  return characters.length > 36 ? `${characters.slice(0, 35).join('').trimEnd()}…` : text;
+}

@@ -42,7 +42,7 @@ export function ChipStrip({ children }: { children: ReactNode }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { maxWidth: 280, borderRadius: radius.pill },
+  target: { maxWidth: 280, paddingVertical: space.xs, borderRadius: radius.pill },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

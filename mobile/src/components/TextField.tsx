@@ -43,7 +43,14 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   return (
     <Labelled label={hidesLabel ? undefined : label} hint={hint} error={error}>
-      <View style={[styles.box, isFocused && styles.focused, isWrong && styles.wrong]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          isWrong && styles.wrong,
+          isWrong && isFocused && styles.wrongAndFocused,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} tone={hidesLabel ? 'neutral' : 'primary'} />}
         <TextInput
           aria-label={label}
@@ -83,6 +90,7 @@ export const useFieldStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.primary.ink, boxShadow: `0 0 0 1px ${colors.primary.ink}` },
   wrong: { borderColor: colors.red.ink },
+  wrongAndFocused: { boxShadow: `0 0 0 1px ${colors.red.ink}` },
   // The box shows the focus, so the browser's own ring is turned off.
   input: {
     flex: 1,

@@ -1,4 +1,4 @@
-import type { Role, Shipment } from '@haulgate/domain';
+import type { Role } from '@haulgate/domain';
 
 /** One of the vocabulary's own words, for reading: `rejected_at_gate` becomes "Rejected at gate". */
 export const wordFor = (term: string) =>
@@ -20,12 +20,3 @@ export const listed = (words: string[]) =>
   words.length > 1
     ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`
     : words.join();
-
-/** Shortens one part of a line, so that a long one cannot push the others out of sight. */
-export function brief(text: string): string {
-  const characters = Array.from(text);
-  return characters.length > 36 ? `${characters.slice(0, 35).join('').trimEnd()}…` : text;
-}
-
-export const laneName = ({ origin, destination }: Pick<Shipment, 'origin' | 'destination'>) =>
-  `${brief(origin)} → ${brief(destination)}`;

@@ -1,4 +1,4 @@
-import type { EventKind, NotificationKind } from '@haulgate/domain';
+import { brief, laneName, type EventKind, type NotificationKind } from '@haulgate/domain';
 import type { Caller, Context } from '../../core/context';
 import type { Row } from '../../database/tables';
 import { findConcernedIds } from '../../repositories/concerns';
@@ -57,14 +57,14 @@ async function recipientsOf(
 
 /** Alerts show on a locked screen, so they carry no note, rate or phone number. */
 export async function notifyAbout(tx: Context, actor: Caller, event: ShipmentEvent): Promise<void> {
-  const { id: shipmentId, orgId, reference, origin, destination, dispatcherId } = event.after;
+  const { id: shipmentId, orgId, reference, dispatcherId } = event.after;
   const [kind, headline] = headlines[event.kind];
   const isUnassigned = kind === 'assignment' && !dispatcherId;
   const userIds = await insertNotifications(tx.db, actor, await recipientsOf(tx, kind, event), {
     shipmentId,
     kind,
     title: `${isUnassigned ? 'No dispatcher to take it' : headline}: ${reference}`,
-    body: `${origin} → ${destination}, by ${actor.name}`,
+    body: `${laneName(event.after)}, by ${brief(actor.name)}`,
     createdAt: event.at,
   });
   for (const userId of userIds) tx.announce({ type: 'notifications', orgId, userId });

@@ -15,6 +15,7 @@ import { lookOf, sentenceFor } from './auditWords';
 
 function Particulars({ entry: { before, after, shipmentId } }: { entry: AuditEntry }) {
   const facts = after ? describeFacts(after, before) : describeFacts(before ?? {});
+  facts.sort((a, b) => Number(a.was === undefined) - Number(b.was === undefined));
   return (
     <Column style={styles.particulars}>
       <Hairline />

@@ -1,6 +1,6 @@
-import { eventKinds, isOneOf, type AuditAction, type AuditEntry } from '@haulgate/domain';
+import { brief, eventKinds, isOneOf, type AuditAction, type AuditEntry } from '@haulgate/domain';
 import type { TagProps } from '../../components/Tag';
-import { brief, wordFor } from '../../format/words';
+import { wordFor } from '../../format/words';
 import { eventLooks } from '../history/eventLooks';
 
 /** What the actor did. A # stands for the subject's name. */

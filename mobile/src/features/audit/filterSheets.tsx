@@ -1,4 +1,4 @@
-import { auditActions, type AuditAction, type Person } from '@haulgate/domain';
+import { auditActions, laneName, type AuditAction, type Person } from '@haulgate/domain';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { DayInput } from '../../components/DayInput';
@@ -6,7 +6,7 @@ import { Labelled } from '../../components/Labelled';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet, PickerSheet } from '../../components/PickerSheet';
 import { Sheet } from '../../components/Sheet';
-import { laneName, roleNames } from '../../format/words';
+import { roleNames } from '../../format/words';
 import { useSearch, useSearchedList } from '../../hooks/useSearch';
 import { shipmentsQuery } from '../shipments/shipmentApi';
 import { peopleQuery, type AuditFilter } from './auditApi';

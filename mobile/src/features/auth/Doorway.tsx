@@ -29,7 +29,9 @@ export function Doorway({ tagline, children }: { tagline: string; children: Reac
                   gate
                 </Text>
               </Text>
-              <Text tone="neutral">{tagline}</Text>
+              <Text tone="neutral" style={styles.tagline}>
+                {tagline}
+              </Text>
             </Column>
             {children}
           </Column>
@@ -44,5 +46,6 @@ const useStyles = themedStyles((colors) => ({
   scroll: { flexGrow: 1 },
   ground: { flexGrow: 1, backgroundColor: colors.card },
   form: { ...readableColumn, maxWidth: 440, padding: space.xl },
+  tagline: { textAlign: 'center' },
   name: { alignItems: 'center' },
 }));

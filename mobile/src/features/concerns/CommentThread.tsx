@@ -13,22 +13,30 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useMe } from '../../store/account';
 import { addComment } from './concernApi';
 
-function CommentForm({ concern }: { concern: ConcernDetail }) {
-  const [id, setId] = useState(newId);
-  const { form, control, submit } = useServerForm(
-    commentInput,
-    { body: '' },
-    async ({ body }): Promise<void> => {
-      await createOrAmend(addComment(concern, { id, body }), () => addComment(concern, { body }));
-      setId(newId());
-      // On a slow link the next comment may already have been started.
-      if (commentInput.safeParse(form.getValues()).data?.body === body) form.reset();
-    },
+function CommentForm({
+  concern,
+  id,
+  onSent,
+}: {
+  concern: ConcernDetail;
+  id: string;
+  onSent: () => void;
+}) {
+  const { form, control, submit } = useServerForm(commentInput, { body: '' }, ({ body }) =>
+    createOrAmend(addComment(concern, { id, body }), () => addComment(concern, { body })).then(
+      onSent,
+    ),
   );
   useDiscardGuard(form.formState.isDirty);
   return (
     <>
-      <BoundText control={control} name="body" label="Add a comment" multiline />
+      <BoundText
+        control={control}
+        name="body"
+        label="Add a comment"
+        multiline
+        readOnly={submit.isBusy}
+      />
       <Submit label="Send comment" icon="send-outline" look="soft" action={submit} />
     </>
   );
@@ -36,6 +44,7 @@ function CommentForm({ concern }: { concern: ConcernDetail }) {
 
 export function CommentThread({ concern }: { concern: ConcernDetail }) {
   const me = useMe();
+  const [nextId, setNextId] = useState(newId);
   return (
     <Card title="Comments">
       {concern.comments.length === 0 && <Text tone="neutral">No comments yet.</Text>}
@@ -52,7 +61,7 @@ export function CommentThread({ concern }: { concern: ConcernDetail }) {
         </Row>
       ))}
       {mayTakeConcernStep('comment', me, concern.shipment, concern) && (
-        <CommentForm concern={concern} />
+        <CommentForm key={nextId} id={nextId} concern={concern} onSent={() => setNextId(newId())} />
       )}
     </Card>
   );

@@ -6,20 +6,33 @@ import { takeDelivery } from '../notifications/alerts';
 import { askForAlerts, registerDevice } from '../notifications/pushStatus';
 import { stockTabs } from '../shipments/stockForOffline';
 
-/** Runs `work` at once, and then at most once a pause however often it is asked for. */
-function paced(work: () => Promise<unknown>, pauseMs: number, signal: AbortSignal): () => void {
-  let state: 'idle' | 'busy' | 'wantedAgain' = 'idle';
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  signal.addEventListener('abort', () => clearTimeout(timer));
+/** Runs `work` after `delayMs`, once for all the times that it is asked for meanwhile. */
+function batched(
+  work: () => Promise<unknown>,
+  delayMs: () => number,
+  signal: AbortSignal,
+): () => void {
+  let isWanted = false;
+  let isWorking = false;
 
-  async function run(): Promise<void> {
-    state = 'busy';
-    await work();
-    if (!signal.aborted)
-      timer = setTimeout(() => (state === 'wantedAgain' ? void run() : (state = 'idle')), pauseMs);
+  async function workWhileWanted(): Promise<void> {
+    isWorking = true;
+    while (isWanted) {
+      await new Promise((resolve) => setTimeout(resolve, delayMs()));
+      isWanted = false;
+      if (!signal.aborted) await work();
+    }
+    isWorking = false;
   }
-  return () => (state === 'idle' ? void run() : (state = 'wantedAgain'));
+  return () => {
+    isWanted = true;
+    if (!isWorking) void workWhileWanted();
+  };
 }
+
+/** Every device hears of every change at the same instant, and must not ask about it at the same instant. */
+const between = (soonestMs: number, latestMs: number) => () =>
+  soonestMs + Math.random() * (latestMs - soonestMs);
 
 // These are repeated at the next connection, so a failure needs no handling here.
 const quietly = (work: () => Promise<unknown>) => void work().catch(() => undefined);
@@ -27,13 +40,18 @@ const quietly = (work: () => Promise<unknown>) => void work().catch(() => undefi
 /** Keeps the signed-in user's screens, offline copy and alerts current. Answers how to stop. */
 export function stayLive(): () => void {
   const ending = new AbortController();
-  const refreshLists = paced(
+  const { signal } = ending;
+  const refreshLists = batched(
     () => Promise.all([refresh('shipments'), refresh('masters')]),
-    1000,
-    ending.signal,
+    between(200, 2000),
+    signal,
   );
-  const refreshBell = paced(() => refresh('notifications'), 500, ending.signal);
-  const restock = paced(stockTabs, 15_000, ending.signal);
+  const refreshMine = batched(
+    () => Promise.all([refresh('notifications'), refresh('shipments')]),
+    () => 0,
+    signal,
+  );
+  const restock = batched(stockTabs, between(5000, 20_000), signal);
 
   quietly(askForAlerts);
   const closeSocket = keepSocketOpen({
@@ -42,7 +60,7 @@ export function stayLive(): () => void {
       switch (message.type) {
         case 'ready':
           // Anything may have changed while no socket was open.
-          void refresh().then(restock);
+          void refresh().then(() => (signal.aborted ? undefined : stockTabs()));
           quietly(reloadProfile);
           return quietly(registerDevice);
         case 'shipment_changed':
@@ -51,7 +69,7 @@ export function stayLive(): () => void {
           refreshLists();
           return restock();
         case 'notifications_changed':
-          return refreshBell();
+          return refreshMine();
         case 'profile_changed':
           return quietly(reloadProfile);
         case 'delivery':

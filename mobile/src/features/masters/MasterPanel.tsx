@@ -1,4 +1,4 @@
-import { masterName, type MasterKind, type MasterRecord } from '@haulgate/domain';
+import { brief, masterName, type MasterKind, type MasterRecord } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { Card, Hairline } from '../../components/Card';
 import { FactGrid } from '../../components/FactGrid';
@@ -6,7 +6,6 @@ import { Row } from '../../components/Layout';
 import { Failure } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { brief } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { confirm } from '../../navigation/confirm';
 import { useLeave } from '../../navigation/useLeave';
@@ -40,7 +39,9 @@ export function MasterPanel({ kind, record }: { kind: MasterKind; record: Master
   return (
     <>
       <Row spread>
-        <Text kind="title">{masterName(record)}</Text>
+        <Text kind="title" numberOfLines={3}>
+          {masterName(record)}
+        </Text>
         <Standing record={record} />
       </Row>
       <Card

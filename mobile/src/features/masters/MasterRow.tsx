@@ -1,7 +1,8 @@
+import { brief } from '@haulgate/domain';
 import { ListRow } from '../../components/ListRow';
 import { Plate } from '../../components/Plate';
 import { formatKg } from '../../format/numbers';
-import { brief, dotted } from '../../format/words';
+import { dotted } from '../../format/words';
 import type { Master } from './masterApi';
 import { Standing } from './Standing';
 

@@ -1,7 +1,6 @@
-import type { MasterKind, Vendor } from '@haulgate/domain';
+import { brief, type MasterKind, type Vendor } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { Failure, Notice } from '../../components/Notice';
-import { brief } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { changeMaster, type Master, type MasterEdits } from './masterApi';
 import { MasterRow } from './MasterRow';

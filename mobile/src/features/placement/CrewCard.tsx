@@ -56,7 +56,7 @@ export function CrewCard({
         const chosen = crew[part];
         const hasLeft = chosen && 'engagement' in chosen && chosen.engagement?.dispatchedAt;
         const title = chosen ? (
-          <Text kind="strong" numberOfLines={2}>
+          <Text kind="strong" numberOfLines={3}>
             {masterName(chosen)} <Text kind="small">{asides[part]}</Text>
           </Text>
         ) : (

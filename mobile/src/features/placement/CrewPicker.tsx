@@ -1,9 +1,8 @@
-import type { Masters, Shipment, Vendor } from '@haulgate/domain';
+import { brief, type Masters, type Shipment, type Vendor } from '@haulgate/domain';
 import { useState } from 'react';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
-import { brief } from '../../format/words';
 import { useSearch, useSearchedList } from '../../hooks/useSearch';
 import { startFromSearch } from '../masters/masterForms';
 import { MasterRow, masterSearchHints } from '../masters/MasterRow';

@@ -1,4 +1,4 @@
-import { draftTerms, mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
+import { brief, draftTerms, laneName, mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
 import { useState } from 'react';
 import { isRefusal } from '../../api/failures';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Screen, Scroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatKg } from '../../format/numbers';
 import { formatDay, nameOfDay } from '../../format/times';
-import { brief, dotted, laneName } from '../../format/words';
+import { dotted } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useLeave } from '../../navigation/useLeave';

@@ -1,12 +1,12 @@
-import type { LanePlacement } from '@haulgate/domain';
+import { brief, type LanePlacement } from '@haulgate/domain';
 import { useQuery } from '@tanstack/react-query';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { formatRate } from '../../format/numbers';
 import { dayOnDevice, formatDay } from '../../format/times';
-import { brief, dotted } from '../../format/words';
+import { dotted } from '../../format/words';
 import { radius, scaledLength, space, themedStyles } from '../../theme';
 import { availabilityOf } from '../masters/Standing';
 import { laneQuery } from './placementApi';
@@ -19,6 +19,7 @@ export function RecentOnLane({
   onUse: (earlier: LanePlacement) => void;
 }) {
   const styles = useStyles();
+  const maxWidth = useWindowDimensions().width - 3 * space.lg;
   const { data, isLoading } = useQuery(laneQuery(shipmentId));
   if (!isLoading && !data?.items.length) return null;
 
@@ -36,7 +37,11 @@ export function RecentOnLane({
         {data?.items.map((earlier) => {
           const availability = availabilityOf(earlier.vehicle);
           return (
-            <Tap key={earlier.id} onPress={() => onUse(earlier)} style={styles.card}>
+            <Tap
+              key={earlier.id}
+              onPress={() => onUse(earlier)}
+              style={[styles.card, { maxWidth }]}
+            >
               <Column gap="none" fills>
                 <Text kind="strong" numberOfLines={1}>
                   {earlier.vendor.name}

@@ -36,5 +36,3 @@ export function readRate({ amount, rateBasis, currency, distance }: TypedRate) {
     : null;
   return { rate, amountProblem: money.problem, distanceProblem: length?.problem };
 }
-
-export type RateReading = ReturnType<typeof readRate>;

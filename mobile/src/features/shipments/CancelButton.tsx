@@ -1,7 +1,6 @@
-import { mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
+import { laneName, mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { laneName } from '../../format/words';
 import { openSheet } from '../../navigation/sheets';
 import { useMe } from '../../store/account';
 import { NoteSheet } from './NoteSheet';

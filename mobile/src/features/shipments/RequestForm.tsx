@@ -4,23 +4,18 @@ import {
   requestFieldNames,
   requestFields,
   requestProblems,
-  shiftDay,
   type RequestFields,
 } from '@haulgate/domain';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { DayInput } from '../../components/DayInput';
 import { BoundText } from '../../components/form/BoundText';
 import { Submit } from '../../components/form/Submit';
 import { typedNumber } from '../../components/form/typedNumber';
 import { useServerForm } from '../../components/form/useServerForm';
-import { Labelled } from '../../components/Labelled';
-import { Row } from '../../components/Layout';
 import { Screen, Scroll } from '../../components/Screen';
 import { useToday } from '../../hooks/useClock';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { RequiredDateField } from './RequiredDateField';
 import { SuggestedText } from './SuggestedText';
 
 const typedRequest = requestFields.extend({
@@ -63,13 +58,7 @@ export function RequestForm({ title, submitLabel, saved, onSave, children }: Pro
     saved ? asTyped(saved) : blank,
     onSave,
   );
-  const {
-    field: { ref: dateRef, ...date },
-    fieldState: dateState,
-  } = useController({ control, name: 'requiredDate' });
   const scroll = useRef<ScrollView>(null);
-  // The date has no text field to focus, so moving to its error means scrolling to it.
-  useImperativeHandle(dateRef, () => ({ focus: () => scroll.current?.scrollToEnd() }));
   useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
   // After a conflict, the fields that were not typed in take their newly saved values.
@@ -118,25 +107,12 @@ export function RequestForm({ title, submitLabel, saved, onSave, children }: Pro
           label="Vehicle type"
           suggests="vehicleType"
         />
-        <Labelled label="Required date" error={dateState.error?.message}>
-          <DayInput
-            label="Required date"
-            value={date.value}
-            onChange={date.onChange}
-            earliest={today}
-            isWrong={dateState.invalid}
-          />
-          <Row wraps>
-            {Object.entries({ Today: today, Tomorrow: shiftDay(today, 1) }).map(([label, day]) => (
-              <Chip
-                key={label}
-                label={label}
-                isOn={date.value === day}
-                onPress={() => date.onChange(day)}
-              />
-            ))}
-          </Row>
-        </Labelled>
+        <RequiredDateField
+          control={control}
+          name="requiredDate"
+          today={today}
+          scrollIntoView={() => scroll.current?.scrollToEnd()}
+        />
         <BoundText control={control} name="notes" label="Notes (optional)" multiline />
       </Scroll>
     </Screen>

@@ -1,4 +1,4 @@
-import { isOverdue, mayTakeStep, type Shipment } from '@haulgate/domain';
+import { brief, isOverdue, laneName, mayTakeStep, type Shipment } from '@haulgate/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { wordsFor } from '../../api/failures';
@@ -11,7 +11,7 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { formatKg } from '../../format/numbers';
 import { formatDay, nameOfDay } from '../../format/times';
-import { brief, counted, dotted, laneName } from '../../format/words';
+import { counted, dotted } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { open } from '../../navigation/routes';
 import { useMe } from '../../store/account';
@@ -67,9 +67,7 @@ export const ShipmentRow = memo(function ShipmentRow({
           </Text>
           <StatusTag status={shipment.status} />
         </Row>
-        <Text kind="heading" numberOfLines={2}>
-          {laneName(shipment)}
-        </Text>
+        <Text kind="heading">{laneName(shipment)}</Text>
         <Text kind="small" numberOfLines={2}>
           {dotted(
             brief(shipment.material),

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { CountedIcon, formatCount } from '../../components/CountedIcon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { radius, size, space, themedStyles } from '../../theme';
+import { radius, scaledLength, size, space, themedStyles } from '../../theme';
 import { useListFilter } from './listFilter';
 import { countsQuery } from './shipmentApi';
 import { statusTabs, tabNames } from './statusTabs';
@@ -80,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.header,
     paddingTop: space.md,
     paddingBottom: space.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: scaledLength(2.5),
   },
   rail: { borderRightWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
   railTabs: { gap: space.xs, padding: space.md },

@@ -50,7 +50,7 @@ export function holdDetail(detail: ShipmentDetail): void {
 }
 
 function adopt(detail: ShipmentDetail): ShipmentDetail {
-  void queryClient.cancelQueries(shipmentQuery(detail.id), { revert: false });
+  void queryClient.cancelQueries(shipmentQuery(detail.id));
   holdDetail(detail);
   // On a slow link the lists take a while to reload. Until then the row must not offer the step again.
   queryClient.setQueriesData<InfiniteData<Page<Shipment>>>(everyShipmentList, (list) => {

@@ -16,7 +16,9 @@ export function PersonCard({
       <Row gap="md">
         <Avatar name={name} side={52} />
         <Column gap="none" fills>
-          <Text kind="heading">{name}</Text>
+          <Text kind="heading" numberOfLines={3}>
+            {name}
+          </Text>
           <Text kind="small" selectable>
             {detail}
           </Text>

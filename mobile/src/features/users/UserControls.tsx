@@ -1,11 +1,11 @@
-import { roles, type Role, type User } from '@haulgate/domain';
+import { brief, roles, type Role, type User } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { Card, Hairline } from '../../components/Card';
 import { Choices } from '../../components/Choices';
 import { Failure } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import { brief, roleNames } from '../../format/words';
+import { roleNames } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { confirm } from '../../navigation/confirm';
 import { showInvitation } from './showInvitation';

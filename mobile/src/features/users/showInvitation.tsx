@@ -1,11 +1,10 @@
-import type { InvitedUser } from '@haulgate/domain';
+import { brief, type InvitedUser } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FactGrid } from '../../components/FactGrid';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { brief } from '../../format/words';
 import { openSheet } from '../../navigation/sheets';
 import { shareText } from '../../services/share';
 

@@ -20,7 +20,7 @@ export function ConcernScreen({ route }: ScreenProps<'Concern'>) {
 
   return (
     <Screen
-      title={`Concern on ${concern.shipment.reference}`}
+      title={concern.shipment.reference}
       footer={steps.length > 0 && <ConcernSteps concern={concern} steps={steps} />}
       loadedAt={query.dataUpdatedAt}
     >

@@ -45,7 +45,10 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>) {
     >
       <Scroll
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > size.tile)}
+        onScroll={({ nativeEvent }) =>
+          nativeEvent.layoutMeasurement.height > 0 &&
+          setScrolled(nativeEvent.contentOffset.y > size.tile)
+        }
       >
         <Row spread>
           <Text kind="title" selectable>

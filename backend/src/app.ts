@@ -4,7 +4,9 @@ import swagger from '@fastify/swagger';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Context } from './core/context';
+import { allowEmptyBodies } from './middlewares/allowEmptyBodies';
 import { sendError } from './middlewares/errors';
+import { logRequests } from './middlewares/logRequests';
 import { apiHeaders, pageHeaders } from './middlewares/securityHeaders';
 import { serveLive } from './realtime/serveLive';
 import { routes } from './routes';
@@ -24,19 +26,6 @@ interface AppOptions {
   logLevel: 'info' | 'error';
 }
 
-function logRequests(app: FastifyInstance): void {
-  app.addHook('onResponse', (request, reply, done) => {
-    // The route's pattern and not the URL, which can hold what someone searched for.
-    const { method, routeOptions, ip } = request;
-    const ms = Math.round(reply.elapsedTime);
-    request.log.info(
-      { method, route: routeOptions.url, status: reply.statusCode, ms, ip },
-      'request',
-    );
-    done();
-  });
-}
-
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { context, tls, trustedProxies, webRoot } = options;
   const app: FastifyInstance = fastify({
@@ -48,6 +37,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     genReqId: () => randomUUID(),
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
+    // A monitor pointed at plain /health must get the real check, not the web app's page.
+    rewriteUrl: ({ url = '/' }) => url.replace(/^\/(health|openapi\.json)\b/, `${apiPrefix}/$1`),
   });
   app.setErrorHandler(sendError);
   app.removeContentTypeParser('text/plain');
@@ -68,6 +59,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(
     async (api) => {
       apiHeaders(api);
+      allowEmptyBodies(api);
       await api.register(cookies);
       registerRoutes(api, context, routes);
       api.all('/*', { schema: { hide: true } }, refuseUnknownAddress);

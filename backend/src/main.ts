@@ -2,10 +2,12 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from './app';
 import { loadEnvironment, readListenerSettings, readSettings, SetupError } from './core/settings';
-import { exitWith, requireCurrentSchema } from './core/startUp';
+import { exitWith } from './core/exitWith';
+import { requireCurrentSchema } from './database/migrate';
 import { requestTimeouts } from './database/connect';
 import { httpsOnly } from './middlewares/httpsOnly';
 import { openContext } from './openContext';
+import { requireRightAuditKey } from './services/audit/verifyAudit';
 
 async function start(): Promise<void> {
   const environment = loadEnvironment();
@@ -16,6 +18,7 @@ async function start(): Promise<void> {
 
   const context = openContext(settings, requestTimeouts);
   await requireCurrentSchema(context.db);
+  await requireRightAuditKey(context);
   const { databaseUrl } = settings;
   const app = await buildApp({
     ...transport,

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { loadEnvironment, SetupError } from '@haulgate/backend/core/settings';
-import { exitWith } from '@haulgate/backend/core/startUp';
+import { exitWith } from '@haulgate/backend/core/exitWith';
 import getPort from 'get-port';
 import { startExpo } from '../../scripts/expo';
 import { openDemoDatabase } from './demoDatabase';
@@ -46,7 +46,9 @@ async function start(): Promise<void> {
     { EXPO_PUBLIC_API_PORT: String(apiPort) },
   );
   printWelcome(
-    lan ? [...appOrigins, `exp://${hosts[0]}:${appPort} in Expo Go`] : appOrigins.slice(0, 1),
+    lan
+      ? [...appOrigins, `exp://${hosts[0]}:${appPort} in Expo Go on Android`]
+      : appOrigins.slice(0, 1),
   );
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());

@@ -22,7 +22,8 @@ export const shiftDay = (day: string, days: number) =>
 export function isTimeZone(name: string): boolean {
   try {
     dayIn(name, new Date());
-    return true;
+    // An abbreviation such as IST means India to one program and Israel to another.
+    return name === 'UTC' || name.includes('/');
   } catch {
     return false;
   }

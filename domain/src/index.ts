@@ -13,6 +13,7 @@ export * from './refusal';
 export type * from './replies';
 export * from './rules/permissions';
 export * from './rules/placement';
+export * from './rules/search';
 export * from './rules/shipments';
 export * from './rules/steps';
 export * from './typed/numbers';

@@ -128,12 +128,16 @@ test('changing the password needs the current one, and ends other sign-ins', asy
   expect(outcome(await signIn({ password: 'x'.repeat(12) }))).toBe('ok');
 });
 
-test('a burst of guesses gets ten tries', async () => {
+test('a burst of guesses gets ten tries, until the password is reset', async () => {
   const answers = await Promise.all(
     Array.from({ length: 25 }, (_, guess) => signIn({ password: `guess ${guess}` })),
   );
   expect(tally(answers)).toEqual({ '401 invalid_credentials': 10, '429 rate_limited': 15 });
   expect(outcome(await signIn({ email: admin.email }))).toBe('ok');
+
+  const { inviteCode } = await admin.post(`/users/${bu.id}/invite`);
+  await stranger.post('/auth/accept-invite', { code: inviteCode, password });
+  expect(outcome(await signIn())).toBe('ok');
 });
 
 test('passwords are argon2id, and no secret is stored or audited as it is', async () => {

@@ -128,3 +128,9 @@ test('an unknown or undecodable address gets a coded error', async () => {
   expect(outcome(await team.bu.call('GET', '/nothing'))).toBe('404 not_found');
   expect(outcome(await team.bu.call('GET', '/shipments/%E0%A4%A'))).toBe('400 malformed_request');
 });
+
+test('a blank filter, or a JSON content type with no body, counts as none', async () => {
+  expect(outcome(await team.bu.call('GET', '/shipments?status=&mine=&q='))).toBe('ok');
+  const headers = { 'content-type': 'application/json' };
+  expect(outcome(await team.bu.call('POST', '/notifications/read', undefined, headers))).toBe('ok');
+});

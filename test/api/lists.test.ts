@@ -1,4 +1,4 @@
-import { shiftDay } from '@haulgate/domain';
+import { matchesSearch, shiftDay } from '@haulgate/domain';
 import { describe, expect, test } from 'vitest';
 import { backendForFile } from '../support/backendForFile';
 import {
@@ -16,10 +16,9 @@ import { createTeam } from '../support/team';
 
 const backend = await backendForFile();
 
+const numberOf = ({ reference }) => Number(reference.slice(3));
 const numbers = async (user, query) =>
-  (await readAll(user, `/shipments?limit=2&${new URLSearchParams(query)}`)).map(({ reference }) =>
-    Number(reference.slice(3)),
-  );
+  (await readAll(user, `/shipments?limit=2&${new URLSearchParams(query)}`)).map(numberOf);
 
 test('open tabs page by required date, and later ones by what moved last', async () => {
   const team = await createTeam(backend);
@@ -83,6 +82,7 @@ describe('search', async () => {
   test.each([
     ['SR-000002', [2]],
     ['sr 2', [2]],
+    ['SR-000001.', [1]],
     ['0003', [3]],
     ['SR-0000', [3, 2, 1]],
     ['  SAO  paulo', [1]],
@@ -98,6 +98,8 @@ describe('search', async () => {
     ['SR-999999999', []],
   ])('for %s finds %j', async (q, expected) => {
     expect(await numbers(team.cmu, { q })).toEqual(expected);
+    const offline = (await team.cmu.get('/shipments')).items.filter((row) => matchesSearch(row, q));
+    expect(offline.map(numberOf)).toEqual(expected);
   });
 
   test('keeps to a status when one is given', async () => {

@@ -51,6 +51,7 @@ test.each([
   ['vendor', 'evora'],
   ['vendor', 'roadlines'],
   ['driver', '555 0177'],
+  ['driver', '+91 020 555 0177'],
   ['driver', 'mh12-2019'],
 ])('a %s is found by %s', async (kind, q) => {
   expect((await admin.get(`/${kind}s?q=${encodeURIComponent(q)}`)).items).toMatchObject([

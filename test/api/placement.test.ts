@@ -149,6 +149,14 @@ describe('editing', () => {
     });
   });
 
+  test('as a correction takes up a mended plate', async () => {
+    const live = (await tryGoLive()).body;
+    await dispatcher.patch(`/vehicles/${crew.vehicle.id}`, { registrationNo: 'KA 01 OK 1' });
+    expect((await tryEdit(live, {})).body).toEqual(live);
+    await tryEdit(live, { reason: 'correction' });
+    expect((await dispatcher.get('/shipments?q=ka01ok1')).items).toMatchObject([{ id: live.id }]);
+  });
+
   test('warns and blocks only about what it changes', async () => {
     await shipmentIn(team, 'placed', { crew });
     const live = (await tryGoLive({ acceptWarnings: ['vehicle_busy', 'driver_busy'] })).body;

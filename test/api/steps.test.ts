@@ -65,7 +65,7 @@ test('a shipment taken to closed has its timeline, snapshots, audit entries and 
     (await user.get('/notifications')).items
       .filter(({ shipmentId }) => shipmentId === shipment.id)
       .map(({ kind, read }) => `${kind} ${read}`);
-  expect(await heardBy(bu)).toEqual(Array(6).fill('lifecycle false'));
+  expect(await heardBy(bu)).toEqual([...Array(6).fill('lifecycle false'), 'assignment true']);
   expect(await heardBy(dispatcher)).toEqual([
     ...Array(6).fill('lifecycle true'),
     'assignment false',

@@ -159,3 +159,29 @@ test('no work lands on a dispatcher who is deactivated at that moment', async ()
     Array(8).fill(team.dispatcher.id),
   );
 });
+
+test('someone who never joined takes no work from a colleague, and does not count as an admin', async () => {
+  await shipmentIn(team, 'requested');
+  await invite({ role: 'dispatcher' });
+  await invite({ role: 'admin' });
+  expect((await shipmentIn(team, 'requested')).dispatcherId).toBe(team.dispatcher.id);
+  expect(outcome(await admin.call('PATCH', `/users/${admin.id}`, { role: 'bu' }))).toBe(
+    '422 last_admin',
+  );
+});
+
+test('work left with nobody goes to the next person in the role', async () => {
+  const { bu, dispatcher, cmu } = team;
+  const concern = await actOnConcern(
+    bu,
+    await act(bu, await shipmentIn(team, 'placed'), 'concerns', aConcern),
+    'escalate',
+  );
+  for (const { id } of [dispatcher, cmu]) await admin.patch(`/users/${id}`, { active: false });
+  const newcomer = await team.add('dispatcher');
+  await admin.patch(`/users/${cmu.id}`, { active: true });
+  expect(await bu.get(`/shipments/${concern.shipmentId}`)).toMatchObject({
+    dispatcherId: newcomer.id,
+    concerns: [{ assigneeId: cmu.id }],
+  });
+});

@@ -4,6 +4,7 @@ import {
   dialString,
   invitationKey,
   isPhone,
+  isTimeZone,
   nameKey,
   phraseKey,
   plateKey,
@@ -96,4 +97,11 @@ test('days follow the zone that is asked for', () => {
   expect(dayIn('Asia/Kolkata', moment)).toBe('2027-01-08');
   expect(dayIn('America/Los_Angeles', moment)).toBe('2027-01-07');
   expect(shiftDay('2028-02-28', 1)).toBe('2028-02-29');
+});
+
+test('a time zone is a place or UTC, never an abbreviation', () => {
+  expect(['Asia/Kolkata', 'UTC', 'IST', 'BST', 'Mars/Base'].filter(isTimeZone)).toEqual([
+    'Asia/Kolkata',
+    'UTC',
+  ]);
 });

@@ -39,7 +39,7 @@ function chooseWrite({ id, status, concerns }, roll, crews) {
 
 const statusEvents = `('requested', 'acknowledged', 'placed', 'received', 'loaded', 'dispatched', 'closed', 'cancelled')`;
 
-// With one BU user and one dispatcher, a new request notifies one person and every later event two.
+// With one BU user and one dispatcher, every event notifies both.
 const disagreements = `
   select s.reference from shipments s, lateral (
     select count(*) as events,
@@ -56,7 +56,7 @@ const disagreements = `
     or t.snapshots <> (select count(*) from snapshots where org_id = s.org_id and shipment_id = s.id)
     or t.concerns <> (select count(*) from concerns where org_id = s.org_id and shipment_id = s.id)
     or t.comments <> (select count(*) from concerns c join concern_comments m on (m.org_id, m.concern_id) = (c.org_id, c.id) where c.org_id = s.org_id and c.shipment_id = s.id)
-    or (s.id, 2 * t.events - 1) not in (select shipment_id, count(*) from notifications group by 1)
+    or (s.id, 2 * t.events) not in (select shipment_id, count(*) from notifications group by 1)
     or s.open_concern_count <> (select count(*) from concerns where org_id = s.org_id and shipment_id = s.id and state <> 'resolved')
     or s.vehicle_id is distinct from (select vehicle_id from placements where org_id = s.org_id and shipment_id = s.id)`;
 

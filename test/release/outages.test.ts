@@ -25,6 +25,7 @@ test.each(['refusing', 'silent'])(
       bu.call('POST', '/auth/refresh', bu.tokens),
     ]);
     expect(answers.map(outcome)).toEqual(Array(3).fill('503 unavailable'));
+    expect((await fetch(`${server.origin}/health`, { headers: viaProxy() })).status).toBe(503);
 
     proxy.become('open');
     await expect.poll(() => device.ofType('ready')).toHaveLength(2);

@@ -24,6 +24,8 @@ test.each([
   [{ PUBLIC_URL: 'http://localhost' }, /^PUBLIC_URL is wrong: set it to the https address/],
   [{ PORT: '70000' }, /^PORT is wrong/],
   [{ TRUSTED_PROXIES: 'everyone' }, /^TRUSTED_PROXIES is wrong/],
+  [{ TRUSTED_PROXIES: '0.0.0.0/0' }, /^TRUSTED_PROXIES is wrong/],
+  [{ DATABASE_URL: 'postgres://localhost/a?sslrootcert=absent.pem' }, /^DATABASE_URL is wrong/],
   [{ TRUSTED_PROXIES: '' }, /^TLS_CERT_FILE is missing/],
   [{ ...certificate.settings, TLS_KEY_FILE: 'absent.pem' }, /^TLS_KEY_FILE is wrong/],
   [{ SMTP_URL: 'smtp://localhost' }, /^MAIL_FROM is missing/],
@@ -36,6 +38,11 @@ test('a schema that is behind stops the start', async () => {
   const empty = await createEmptyDatabase('test');
   onTestFinished(() => empty.drop());
   await expect(site.start({ DATABASE_URL: empty.url })).rejects.toThrow('npm run admin -- migrate');
+});
+
+test('a key other than the one that wrote the audit log stops the start', async () => {
+  await createTeam(await site.start(), { roles: [] });
+  await expect(site.start({ AUDIT_KEY: 'x'.repeat(32) })).rejects.toThrow(/^AUDIT_KEY is wrong/);
 });
 
 test('a database on another host gets verified TLS, and cannot opt out', () => {
@@ -118,7 +125,9 @@ test('throttling spans processes, and slows neither the real user nor an office'
   const servers = [await site.start(), await site.start()];
   const { admin, bu } = await createTeam(servers[0], { roles: ['bu'] });
   const from = (address, turn) =>
-    apiClient(overHttp(servers[turn % 2].origin, { headers: viaProxy(address) }));
+    apiClient(
+      overHttp(servers[turn % 2].origin, { headers: viaProxy(`${address}:${5000 + turn}`) }),
+    );
   async function repeat(times, address, path, body) {
     const answers = [];
     for (let turn = 0; turn < times; turn += 1)

@@ -96,7 +96,7 @@ export function shipmentBook(masters, profiles) {
       domain.placementWarnings({ ...crew, rate: input, weightKg, laneTotals: [], live }),
       input.acceptWarnings,
     );
-    const terms = domain.draftTerms(crew, input, weightKg, live);
+    const terms = domain.draftTerms(crew, input, weightKg, live, input.reason);
     const placement = {
       id: randomUUID(),
       shipmentId: id,

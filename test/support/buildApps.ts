@@ -1,5 +1,5 @@
 import { loadEnvironment } from '@haulgate/backend/core/settings';
-import { exitWith } from '@haulgate/backend/core/startUp';
+import { exitWith } from '@haulgate/backend/core/exitWith';
 import { askServer } from '../../dev/server/databases';
 import { fromRoot, runExpo } from '../../scripts/expo';
 import { findChromium } from '../../scripts/findChromium';

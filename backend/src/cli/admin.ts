@@ -2,11 +2,11 @@ import { newOrganizationInput, parseInput, signInInput, type InvitedUser } from 
 import { program } from 'commander';
 import type { Context } from '../core/context';
 import { loadEnvironment, readDatabaseUrl, readSettings } from '../core/settings';
-import { exitWith, requireCurrentSchema } from '../core/startUp';
+import { exitWith } from '../core/exitWith';
 import { connect } from '../database/connect';
-import { migrate } from '../database/migrate';
+import { migrate, requireCurrentSchema } from '../database/migrate';
 import { openContext } from '../openContext';
-import { verifyAudit } from '../services/audit/verifyAudit';
+import { requireRightAuditKey, verifyAudit } from '../services/audit/verifyAudit';
 import { createOrganization } from '../services/users/createOrganization';
 import { inviteAsOperator } from '../services/users/inviteUser';
 
@@ -23,11 +23,14 @@ const mailOutcomes = {
   not_configured: 'SMTP_URL is not set, so pass it on yourself.',
 };
 
-function printInvitation({ email, mail, inviteUrl }: InvitedUser): void {
-  console.log(
-    `This link signs in ${email} once, within 7 days. ${mailOutcomes[mail]}\n${inviteUrl}`,
-  );
-}
+const runInvitation = (invite: (context: Context) => Promise<InvitedUser>) =>
+  withContext(async (context) => {
+    await requireRightAuditKey(context);
+    const { email, mail, inviteUrl } = await invite(context);
+    console.log(
+      `This link signs in ${email} once, within 7 days. ${mailOutcomes[mail]}\n${inviteUrl}`,
+    );
+  });
 
 program
   .name('npm run admin --')
@@ -55,9 +58,9 @@ program
   .requiredOption('--admin-name <name>', "the first admin's name")
   .requiredOption('--admin-email <email>', "the first admin's email")
   .action((options: unknown) =>
-    withContext(async (context) => {
-      printInvitation(await createOrganization(context, parseInput(newOrganizationInput, options)));
-    }),
+    runInvitation((context) =>
+      createOrganization(context, parseInput(newOrganizationInput, options)),
+    ),
   );
 
 program
@@ -65,10 +68,9 @@ program
   .description('print a new invitation link for a user who is locked out')
   .requiredOption('--email <email>', "the user's email")
   .action((options: unknown) =>
-    withContext(async (context) => {
-      const { email } = parseInput(signInInput.pick({ email: true }), options);
-      printInvitation(await inviteAsOperator(context, email));
-    }),
+    runInvitation((context) =>
+      inviteAsOperator(context, parseInput(signInInput.pick({ email: true }), options).email),
+    ),
   );
 
 program

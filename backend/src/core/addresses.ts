@@ -8,10 +8,12 @@ export function isLocalHost(host: string): boolean {
 }
 
 export const isAddressOrRange = (text: string) =>
-  /[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text));
+  /[.:]/.test(text) && !text.endsWith('/0') && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text));
 
 /** One subscriber holds a whole IPv6 /64, so it counts as one address. */
-export function subscriberOf(address: string): string {
+export function subscriberOf(forwarded: string): string {
+  // Some proxies add the client's port, which changes with every connection.
+  const address = forwarded.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2');
   return ipaddr.isValid(address)
     ? ipaddr.process(address).toByteArray().slice(0, 8).join('.')
     : address;

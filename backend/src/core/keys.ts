@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { phraseKey, plateSpellings, searchKey } from '@haulgate/domain';
+import { codeKey, codeNeedles, isPhone, phraseKey, searchKey } from '@haulgate/domain';
 import { NIL, v5 } from 'uuid';
 
 // Version 7 ids grow with time, which keeps inserts at the end of an index.
@@ -14,11 +14,12 @@ export const fingerprint = (key: string) => v5(key, NIL);
 
 export const phraseTerm = (phrase: string) => fingerprint(phraseKey(phrase));
 
-/** What to look for in plates, licences and phones. `%`, `_` and `\` are text that none holds. */
-export const codeNeedles = (search: string) =>
-  /[\\%_]/.test(search) ? [] : plateSpellings(search).filter(Boolean);
-
-export const needles = (search: string) => [searchKey(search), ...codeNeedles(search)];
+/** A phone is also looked for without its country code or leading zero. */
+export const needles = (search: string) => [
+  searchKey(search),
+  ...codeNeedles(search),
+  ...(isPhone(search) ? [codeKey(search).slice(-10)] : []),
+];
 
 /** Joined by a line break, which no search holds, so that a match never spans two parts. */
 export const searchTextOf = (...parts: string[]) => parts.join('\n');

@@ -28,8 +28,16 @@ function read<Shape extends z.ZodRawShape>(environment: Environment, shape: Shap
   throw new SetupError([...new Set(sentences)].join('\n'));
 }
 
+function databaseHost(databaseUrl: string): string {
+  try {
+    return new pg.Client(databaseUrl).host;
+  } catch (error) {
+    throw new SetupError(`DATABASE_URL is wrong: ${(error as Error).message}.`);
+  }
+}
+
 function withVerifiedTls(databaseUrl: string): string {
-  if (isLocalHost(new pg.Client(databaseUrl).host)) return databaseUrl;
+  if (isLocalHost(databaseHost(databaseUrl))) return databaseUrl;
   const url = new URL(databaseUrl);
   if (['disable', 'no-verify'].includes(url.searchParams.get('sslmode') ?? '')) {
     throw new SetupError(

@@ -28,7 +28,7 @@ export function connect(connectionString: string, limits: pg.PoolConfig = {}): D
     // A connection keeps its prepared statements, so it is worth keeping.
     idleTimeoutMillis: 300_000,
     // Compiling a plan takes longer than any of our queries runs.
-    options: '-c jit=off -c TimeZone=UTC -c DateStyle=ISO',
+    options: '-c jit=off -c DateStyle=ISO',
     ...limits,
   });
   return new Kysely({

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from './connect';
 
-// Named locks last until the transaction ends. Take one before any row lock, so none can deadlock.
+// Named locks last until the transaction ends. All but idLock come before any row lock.
 
 export async function lockAlone(db: Database, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
@@ -18,3 +18,6 @@ export const rosterLock = (orgId: string) => `roster:${orgId}`;
 export const mastersLock = (orgId: string) => `masters:${orgId}`;
 
 export const emailLock = (email: string) => `email:${email}`;
+
+/** For a client-made id that no row lock covers. */
+export const idLock = (id: string) => `id:${id}`;

@@ -1,5 +1,7 @@
 import { Migrator, sql, type Kysely } from 'kysely';
+import { SetupError } from '../core/settings';
 import type { Database } from './connect';
+import { selectItem } from './fragments';
 import { accounts } from './migrations/0001-accounts';
 import { masters } from './migrations/0002-masters';
 import { shipments } from './migrations/0003-shipments';
@@ -26,12 +28,28 @@ function migrator(db: Database): Migrator {
 
 /** Brings the schema up to date in one transaction, and answers what it applied. */
 export async function migrate(db: Database): Promise<string[]> {
+  const encoding = await selectItem<string>(
+    db,
+    sql`select current_setting('server_encoding') as item`,
+  );
+  if (encoding !== 'UTF8')
+    throw new SetupError(
+      `The database in DATABASE_URL is ${encoding}: create it with the UTF8 encoding.`,
+    );
   const { error, results = [] } = await migrator(db).migrateToLatest();
   if (error instanceof Error) throw error;
   return results.map((result) => result.migrationName);
 }
 
-export async function pendingMigrations(db: Database): Promise<string[]> {
+export async function requireCurrentSchema(db: Database): Promise<void> {
   const known = await migrator(db).getMigrations();
-  return known.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
+  const pending = known.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
+  if (pending.length > 0) {
+    throw new SetupError(
+      `The database schema is behind (${pending.join(', ')}): run "npm run admin -- migrate".`,
+    );
+  }
+  if ((await selectItem(db, sql`select count(*) as item from kysely_migration`)) !== known.length) {
+    throw new SetupError('The database schema is from a newer release of Haulgate than this one.');
+  }
 }

@@ -11,7 +11,11 @@ export const keyTypes = {
   id: z.uuid(),
   number: z.int32(),
   day: z.iso.date().refine(afterYearZero),
-  moment: z.iso.datetime({ offset: true }).endsWith('+00:00').max(29).refine(afterYearZero),
+  moment: z.iso
+    .datetime({ offset: true })
+    .regex(/[+-](0\d|1[0-4]):\d\d$/)
+    .max(29)
+    .refine(afterYearZero),
   text: z.string().regex(/^[^\0\p{Cs}]*$/u),
 };
 

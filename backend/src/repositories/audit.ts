@@ -119,3 +119,15 @@ export async function* readChains(db: Database, table: AuditedTable): AsyncGener
   }
   await sql`close chains`.execute(db);
 }
+
+/** The first entries of a few organizations' own chains. */
+export const findFoundingEntries = (db: Database) =>
+  db
+    .selectFrom('organizations as o')
+    .innerJoin('auditEntries as a', (join) =>
+      join.onRef('a.orgId', '=', 'o.id').onRef('a.subjectId', '=', 'o.id'),
+    )
+    .selectAll('a')
+    .where((where) => where.and({ 'a.subjectTable': 'organizations', 'a.seq': 1 }))
+    .limit(10)
+    .execute();

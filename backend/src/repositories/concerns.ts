@@ -54,12 +54,16 @@ export const updateConcern = (
 ) =>
   db.updateTable('concerns').set(patch).where('orgId', '=', orgId).where('id', '=', id).execute();
 
-export const findHeldConcerns = (db: Database, orgId: string, assigneeId: string) =>
+export const findHeldConcerns = (
+  db: Database,
+  orgId: string,
+  assigneeId: string | null,
+  state: Concern['state'],
+) =>
   db
     .selectFrom('concerns')
-    .select(['id', 'shipmentId'])
-    .where((where) => where.and({ orgId, assigneeId }))
-    .where('state', '<>', sql.lit('resolved' as const))
+    .select('id')
+    .where((where) => where.and({ orgId, assigneeId, state: sql.lit(state) }))
     .execute();
 
 export const findComment = (db: Database, orgId: string, id: string) =>

@@ -1,4 +1,4 @@
-import { latinDigits, searchKey } from '@haulgate/domain';
+import { readReferenceSearch } from '@haulgate/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connect';
 import type { Condition } from '../database/fragments';
@@ -14,23 +14,9 @@ const termColumns = [
   ['plate', 's.plate_term'],
 ] as const;
 
-/** "SR-0001" starts a run of references, and "SR-128" also means SR-000128. */
-function referenceRuns(digits: string): Condition[] {
-  const typed = Number(digits);
-  const widths = digits.startsWith('0') ? [6] : [6, 7, 8, 9];
-  const sizes = widths
-    .filter((width) => width > digits.length)
-    .map((width) => 10 ** (width - digits.length));
-  return [1, ...sizes].map(
-    (size) => sql`s.number between ${typed * size} and ${(typed + 1) * size - 1}`,
-  );
-}
-
 function referenceMatches(orgId: string, search: string): Condition[] {
-  const typed = latinDigits(searchKey(search));
-  const [, prefix, digits] = /^#?(sr?|r)?[\s\p{Pd}]*(\d{1,9})?$/u.exec(typed) ?? [];
-  if (prefix) return digits ? referenceRuns(digits) : [sql`true`];
-  if (!digits) return [];
+  const { digits, runs } = readReferenceSearch(search);
+  if (!digits) return runs.map(([first, last]) => sql`s.number between ${first} and ${last}`);
 
   const holdsDigits = sql`substr(reference, 4) like ${`%${digits}%`}`;
   // One or two digits turn up within a few hundred rows. More are rare, and need the trigram index.

@@ -24,9 +24,9 @@ export const updateShipment = (
 ) =>
   db.updateTable('shipments').set(patch).where('orgId', '=', orgId).where('id', '=', id).execute();
 
-export const findOpenShipmentIds = (db: Database, orgId: string, dispatcherId: string) =>
+export const findOpenShipmentIds = (db: Database, orgId: string, dispatcherId: string | null) =>
   selectItems<string>(
     db,
-    sql`select id as item from shipments where org_id = ${orgId} and dispatcher_id = ${dispatcherId}
+    sql`select id as item from shipments where org_id = ${orgId} and dispatcher_id ${dispatcherId ? sql`= ${dispatcherId}` : sql`is null`}
       and status in (${sql.raw(literals(openStatuses))}) order by number`,
   );

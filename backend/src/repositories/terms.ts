@@ -1,7 +1,7 @@
-import { plateKey, plateSpellings, searchKey } from '@haulgate/domain';
+import { codeNeedles, plateKey, plateSpellings, searchKey } from '@haulgate/domain';
 import type { SuggestionQuery } from '@haulgate/domain/queries';
 import { sql } from 'kysely';
-import { codeNeedles, fingerprint, phraseTerm, searchTextOf } from '../core/keys';
+import { fingerprint, phraseTerm, searchTextOf } from '../core/keys';
 import type { Database } from '../database/connect';
 import { allOf, containsAny, selectItems } from '../database/fragments';
 import type { TermKind } from '../database/tables';
@@ -21,7 +21,10 @@ export async function rememberTerms(db: Database, orgId: string, used: [TermKind
     // In one order everywhere, so that two writers cannot deadlock.
     .values(terms.toSorted((a, b) => (a.id + a.kind < b.id + b.kind ? -1 : 1)))
     .onConflict((conflict) =>
-      conflict.columns(['orgId', 'kind', 'id']).doUpdateSet({ uses: sql`terms.uses + 1` }),
+      conflict.columns(['orgId', 'kind', 'id']).doUpdateSet({
+        uses: sql`terms.uses + 1`,
+        name: sql`case terms.name when lower(terms.name) then excluded.name else terms.name end`,
+      }),
     )
     .execute();
 }

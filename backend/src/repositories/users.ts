@@ -107,11 +107,13 @@ export const updateUser = (db: Database, user: Row<'users'>, patch: Updateable<T
     .where('id', '=', user.id)
     .execute();
 
+/** Those in a role who can sign in. */
 export async function findActiveIds(db: Database, orgId: string, role: Role): Promise<string[]> {
   const users = await db
     .selectFrom('users')
     .select('id')
     .where((where) => where.and({ orgId, role, active: true }))
+    .where('passwordHash', 'is not', null)
     .execute();
   return users.map((user) => user.id);
 }
@@ -122,10 +124,11 @@ const workload = {
   cmu: `concerns where org_id = u.org_id and assignee_id = u.id and state = 'escalated'`,
 };
 
+/** Someone who was invited and has not joined gets work only when nobody else can take it. */
 export const findLeastBusy = (db: Database, orgId: string, role: keyof typeof workload) =>
   selectItem<Person>(
     db,
     sql`select ${sql.raw(personJson)} as item from users u
       where org_id = ${orgId} and role = ${role} and active
-      order by (select count(*) from ${sql.raw(workload[role])}), created_at, id limit 1`,
+      order by password_hash is null, (select count(*) from ${sql.raw(workload[role])}), created_at, id limit 1`,
   );

@@ -29,8 +29,13 @@ export interface Route extends Contract<unknown, unknown> {
   answer: (exchange: Exchange) => Promise<unknown>;
 }
 
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 const rawInput = (request: FastifyRequest) =>
-  ['GET', 'HEAD'].includes(request.method) ? request.query : (request.body ?? {});
+  ['GET', 'HEAD'].includes(request.method)
+    ? withoutBlanks(request.query as object)
+    : (request.body ?? {});
 
 const readInput = <Input>({ input }: Contract<Input, unknown>, request: FastifyRequest) =>
   (input && parseInput(input, rawInput(request))) as Input;

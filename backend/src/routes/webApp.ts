@@ -21,7 +21,7 @@ export async function serveWebApp(scope: FastifyInstance, root: string): Promise
 
   // The app reads its own links, such as /invite, so any path that is not a file gets its page.
   scope.setNotFoundHandler((request, reply) =>
-    request.method === 'GET' && !/^[^?]*\./.test(request.url)
+    request.method === 'GET' && !/^\/api\/|^[^?]*\./.test(request.url)
       ? reply.sendFile('index.html')
       : refuseUnknownAddress(),
   );

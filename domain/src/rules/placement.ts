@@ -13,6 +13,7 @@ import { brief } from '../typed/text';
 import {
   holdingStatuses,
   isOneOf,
+  type EditReason,
   type MasterKind,
   type Status,
   type WarningCode,
@@ -129,13 +130,18 @@ export const termsOf = (placement: PlacementTerms): PlacementTerms => ({
   ...rateOf(placement),
 });
 
-/** The placement's own copy of its crew and rate. An edit keeps the copies that it leaves alone. */
+/**
+ * The placement's own copy of its crew and rate. An edit keeps the copies that it leaves alone,
+ * unless it is a correction, which takes up a plate or a phone that was mended in the master lists.
+ */
 export function draftTerms(
   { vendor, vehicle, driver }: { vendor: Vendor; vehicle: Vehicle; driver: Driver },
   rate: Rate,
   weightKg: number,
-  live: PlacementTerms | null,
+  before: PlacementTerms | null,
+  reason: EditReason | null,
 ): PlacementTerms {
+  const live = reason === 'correction' ? null : before;
   return {
     vendorId: vendor.id,
     vendorName: vendor.name,

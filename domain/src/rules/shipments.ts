@@ -1,7 +1,6 @@
 import { invalid, Refusal } from '../refusal';
 import type { Shipment } from '../replies';
-import { plateSpellings } from '../typed/plates';
-import { brief, codeKey, phraseKey, searchKey } from '../typed/text';
+import { brief, phraseKey } from '../typed/text';
 import { isOneOf, milestones, undispatchedStatuses, type EventKind } from '../vocabulary';
 
 export const formatReference = (number: number) => `SR-${String(number).padStart(6, '0')}`;
@@ -17,18 +16,6 @@ export const takesSnapshot = (kind: EventKind) =>
 
 export const isOverdue = (shipment: Pick<Shipment, 'status' | 'requiredDate'>, today: string) =>
   shipment.requiredDate < today && isOneOf(undispatchedStatuses, shipment.status);
-
-/** A search over shipments already at hand, as when offline. */
-export function matchesSearch(
-  { reference, origin, destination, registrationNo }: Shipment,
-  search: string,
-) {
-  const codes = [codeKey(reference), ...plateSpellings(registrationNo ?? '')];
-  return (
-    [origin, destination].some((place) => searchKey(place).includes(searchKey(search))) ||
-    (codeKey(search) !== '' && codes.some((code) => code.includes(codeKey(search))))
-  );
-}
 
 type Plan = Pick<Shipment, 'origin' | 'destination' | 'requiredDate'>;
 

@@ -30,10 +30,13 @@ function readDigits(text: string, locale: string | undefined, shift = 0): Readin
   const parts = groupedDigits.test(text) ? null : /^(.*)([.,])(\d*)$/.exec(text);
   const [, whole = text, point, fraction = ''] = parts ?? [];
   if (!/^[\d., ']*$/.test(whole) || !/\d/.test(text)) return notANumber;
-  if ((point && whole.includes(point)) || !(/^\d*$/.test(whole) || groupedDigits.test(whole))) {
+  // Read as a point, the comma in 1,25000 would make 1.25 of it.
+  const isStrayPoint =
+    point && (whole.includes(point) || (fraction.length > 2 && groupsWith(point, locale)));
+  if (isStrayPoint || !(/^\d*$/.test(whole) || groupedDigits.test(whole))) {
     return { problem: `The separators in ${text} are out of place. Type it without them.` };
   }
-  if (fraction.replace(/0+$/, '').length > 2 + shift) return tooManyDecimals;
+  if (fraction.replace(/0$/, '').length > 2 + shift) return tooManyDecimals;
   return { value: Number(`0${whole.replace(/\D/g, '')}.${fraction}0e${shift}`) };
 }
 
@@ -49,7 +52,8 @@ const signedAmount = /^(\p{Sc}|rs\.?|[a-z]{3})? ?([-−\d., ']+?) ?(\p{Sc}|rs\.?
 /** Reads money as typed, such as `₹45,000/-`. `locale` defaults to the device's. */
 export function readAmount(text: string, currency: string, locale?: string): Reading {
   const [, before, digits, after] = signedAmount.exec(tidy(text).replace(/ ?\/[-=]/, '')) ?? [];
-  if (!digits) return notANumber;
+  // The dot in ₹.450 may be an abbreviation's, as in Rs.450.
+  if (!digits || (before && /^[.,]/.test(digits))) return notANumber;
   const foreignSign = [before, after].find((sign) => sign && !namesCurrency(sign, currency));
   if (foreignSign) {
     return { problem: `The amount says ${foreignSign}, but the currency is ${currency}.` };

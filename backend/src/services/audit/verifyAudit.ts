@@ -1,6 +1,7 @@
 import type { Context } from '../../core/context';
+import { SetupError } from '../../core/settings';
 import { auditedTables, type AuditedTable } from '../../database/tables';
-import { readChains, type Chain } from '../../repositories/audit';
+import { findFoundingEntries, readChains, type Chain } from '../../repositories/audit';
 import { hashEntry, signHead } from './chain';
 
 function chainProblems(key: string, table: AuditedTable, chain: Chain): string[] {
@@ -55,3 +56,14 @@ export const verifyAudit = ({ db, auditKey }: Context) =>
       }
       return { entryCount, problems };
     });
+
+/** Entries written under a wrong key could never be verified, or removed. */
+export async function requireRightAuditKey({ db, auditKey }: Context): Promise<void> {
+  const entries = await findFoundingEntries(db);
+  if (
+    entries.length === 0 ||
+    entries.some((entry) => hashEntry(auditKey, null, entry).equals(entry.hash))
+  )
+    return;
+  throw new SetupError("AUDIT_KEY is wrong: this database's audit log was written with another.");
+}

@@ -6,7 +6,7 @@ import { lockUser, updateUser } from '../../repositories/users';
 import { auditSelf } from '../audit/recordAudit';
 import { hashPassword } from './passwords';
 import { endSessions, startSession } from './sessions';
-import { throttled } from './throttle';
+import { forgiveGuesses, throttled } from './throttle';
 
 function invalidInvitation(): Refusal {
   const message = 'This code is wrong, used or expired. Ask your administrator for a new one.';
@@ -25,12 +25,14 @@ export async function acceptInvitation(
   if (!invitation) throw invalidInvitation();
 
   const passwordHash = await hashPassword(password);
-  return transact(context, async (tx) => {
+  const { email, tokens } = await transact(context, async (tx) => {
     const user = await lockUser(tx.db, invitation.orgId, invitation.userId);
     if (!user || !(await spendInvitation(tx.db, user.orgId, codeHash))) throw invalidInvitation();
     await updateUser(tx.db, user, { passwordHash });
     await endSessions(tx, user);
     await auditSelf(tx, user, 'invitation_accepted');
-    return startSession(tx, user);
+    return { email: user.email, tokens: await startSession(tx, user) };
   });
+  await forgiveGuesses(context, { secret: 'password', target: email, address });
+  return tokens;
 }

@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 import { fingerprint } from '../../core/keys';
 import { failedAttempts } from '../../repositories/failedAttempts';
 
-// Failures in 15 minutes. Each count belongs to an address, so a stranger locks out only himself.
+// Failures in 15 minutes. Each count belongs to an address, so a stranger locks out nobody else.
 const limitPerTarget = 10;
 const limitPerAddress = { password: 500, invitation: 50 };
 
@@ -21,6 +21,14 @@ interface Guess {
   address: string;
 }
 
+function keysOf({ secret, target, address }: Guess) {
+  const source = `${secret}:${subscriberOf(address)}`;
+  return { byAddress: fingerprint(source), byTarget: fingerprint(`${source}:${target}`) };
+}
+
+export const forgiveGuesses = ({ db }: Context, guess: Guess) =>
+  failedAttempts(db).delete(keysOf(guess).byTarget);
+
 /** Runs `check` unless this address has guessed wrong too often. A falsy answer is a wrong guess. */
 export async function throttled<Answer>(
   { db }: Context,
@@ -28,11 +36,7 @@ export async function throttled<Answer>(
   check: () => Promise<Answer>,
 ): Promise<Answer> {
   const attempts = failedAttempts(db);
-  const addressKey = `${guess.secret}:${subscriberOf(guess.address)}`;
-  const [byAddress, byTarget] = [
-    fingerprint(addressKey),
-    fingerprint(`${addressKey}:${guess.target}`),
-  ];
+  const { byAddress, byTarget } = keysOf(guess);
 
   const fromAddress = await attempts.get(byAddress);
   if (fromAddress && fromAddress.consumedPoints >= limitPerAddress[guess.secret])

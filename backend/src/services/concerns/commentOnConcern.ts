@@ -1,5 +1,6 @@
 import { commentInput } from '@haulgate/domain';
 import { newId } from '../../core/keys';
+import { idLock, lockAlone } from '../../database/locks';
 import { findComment, insertComment } from '../../repositories/concerns';
 import { requireRepeat } from '../requireRepeat';
 import { concernStep } from './concernStep';
@@ -9,6 +10,7 @@ export const commentOnConcern = concernStep({
   input: commentInput,
   async apply({ tx, caller, concern, at }, { id = newId(), body }) {
     const comment = { concernId: concern.id, authorId: caller.id, body };
+    await lockAlone(tx.db, idLock(id));
     const saved = await findComment(tx.db, caller.orgId, id);
     if (saved) {
       requireRepeat(saved, comment, 'comment');

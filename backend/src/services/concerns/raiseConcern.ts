@@ -7,7 +7,7 @@ import {
 } from '@haulgate/domain';
 import { transact } from '../../core/context';
 import { newId } from '../../core/keys';
-import { lockShared, rosterLock } from '../../database/locks';
+import { idLock, lockAlone, lockShared, rosterLock } from '../../database/locks';
 import { findConcern, insertConcern } from '../../repositories/concerns';
 import { requireRepeat } from '../requireRepeat';
 import { openScene, recordChange, seenVersion, type UseCase } from '../shipments/writePath';
@@ -27,6 +27,7 @@ export const raiseConcern: UseCase<ConcernDetail> = {
 
       // A retry carries the version that its own first try advanced, so it is known before that check.
       const sent = newConcernInput.safeParse(body).data;
+      if (sent?.id) await lockAlone(tx.db, idLock(sent.id));
       const saved = sent?.id ? await findConcern(tx.db, orgId, sent.id) : undefined;
       if (sent && saved) {
         requireRepeat(saved, { ...origin, ...pick(sent, contentFields) }, 'concern');

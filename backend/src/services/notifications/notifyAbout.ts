@@ -7,7 +7,7 @@ import { findActiveIds } from '../../repositories/users';
 
 const headlines: Record<EventKind, [NotificationKind, string]> = {
   requested: ['assignment', 'New request'],
-  reassigned: ['assignment', 'Handed to you'],
+  reassigned: ['assignment', 'Handed over'],
   request_edited: ['lifecycle', 'Request edited'],
   acknowledged: ['lifecycle', 'Acknowledged'],
   placed: ['lifecycle', 'Truck placed'],
@@ -60,7 +60,8 @@ export async function notifyAbout(tx: Context, actor: Caller, event: ShipmentEve
   const { id: shipmentId, orgId, reference, dispatcherId } = event.after;
   const [kind, headline] = headlines[event.kind];
   const isUnassigned = kind === 'assignment' && !dispatcherId;
-  const userIds = await insertNotifications(tx.db, actor, await recipientsOf(tx, kind, event), {
+  const recipientIds = [actor.id, ...(await recipientsOf(tx, kind, event))];
+  const userIds = await insertNotifications(tx.db, actor, recipientIds, {
     shipmentId,
     kind,
     title: `${isUnassigned ? 'No dispatcher to take it' : headline}: ${reference}`,

@@ -34,7 +34,7 @@ export async function settleTerms(
   const { weightKg } = shipment;
   const acceptedWarnings = placementWarnings({ ...crew, rate: input, weightKg, laneTotals, live });
   requireAccepted(acceptedWarnings, input.acceptWarnings);
-  return { terms: draftTerms(crew, input, weightKg, live), acceptedWarnings };
+  return { terms: draftTerms(crew, input, weightKg, live, input.reason), acceptedWarnings };
 }
 
 /** Stores the placement, and answers the columns that the shipment copies from it. */

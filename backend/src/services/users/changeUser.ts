@@ -40,10 +40,11 @@ export const changeUser = (context: Context, admin: Caller, userId: string, edit
     await auditUser(tx, user, { actor: admin, action: 'user_changed', ...changes });
 
     const leavesRole = !next.active || next.role !== old.role;
+    const isDemoted = leavesRole && (old.role === 'admin' || next.role === 'bu');
     if (!next.active) await forgetDevices(tx, user);
-    if (!next.active || (leavesRole && old.role === 'admin'))
-      await voidInvitationsToOrBy(tx.db, orgId, userId);
-    if (leavesRole) await handOverWork(tx, admin, user);
+    if (!next.active || isDemoted) await voidInvitationsToOrBy(tx.db, orgId, userId);
+    if (leavesRole) await handOverWork(tx, admin, old.role, user);
+    if (next.active) await handOverWork(tx, admin, next.role);
     tx.announce({ type: 'account', orgId, userId });
     return readUser(tx, admin, userId);
   });

@@ -4,6 +4,7 @@ import { lockAlone, rosterLock } from '../../database/locks';
 import { findAccountsByEmail, findUserRow } from '../../repositories/users';
 import { confirmCaller } from '../auth/identifyCaller';
 import { addUser } from './addUser';
+import { handOverWork } from './handOverWork';
 import { sendInvitation } from './sendInvitation';
 
 /** Admins work one at a time, and each only while still an admin. */
@@ -15,7 +16,9 @@ export async function holdRoster(tx: Context, admin: Caller): Promise<void> {
 export const inviteNewUser = (context: Context, admin: Caller, input: NewUser) =>
   sendInvitation(context, admin, async (tx) => {
     await holdRoster(tx, admin);
-    return addUser(tx, admin, admin.orgId, input);
+    const user = await addUser(tx, admin, admin.orgId, input);
+    await handOverWork(tx, admin, user.role);
+    return user;
   });
 
 export const inviteAgain = (context: Context, admin: Caller, userId: string) =>

@@ -23,7 +23,7 @@ async function mailInvitation(
     `Hello ${user.name},`,
     `Open this link to set your Haulgate password and sign in:\n${url}`,
     `Or enter this invitation code in the app: ${code}`,
-    'It works once, within 7 days.',
+    'It works once, within 7 days, and replaces any earlier one.',
   ].join('\n\n');
   const to = { name: user.name, address: user.email };
   return (await mailer({ to, subject: 'Your Haulgate invitation', text })) ? 'sent' : 'failed';

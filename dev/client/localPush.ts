@@ -10,10 +10,13 @@ export const removeAlert = (id: string) =>
 
 const { open, onOpen } = alertOpener();
 
+const readPermission = async () =>
+  (await AsyncStorage.getItem('local-push-permission')) === 'denied' ? 'denied' : 'granted';
+
 /** The spec's local push. Store "denied" under local-push-permission to see a refusal. */
 export const localPush = {
-  requestPermission: async () =>
-    (await AsyncStorage.getItem('local-push-permission')) === 'denied' ? 'denied' : 'granted',
+  requestPermission: readPermission,
+  readPermission,
   register: () => Promise.resolve('local-push-token'),
   unregister: () => Promise.resolve(useLocalAlerts.setState({ alerts: [] })),
   show(alert) {

@@ -39,6 +39,9 @@ export function systemPush(catchUp: () => Promise<void>): PushService {
       return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
     },
 
+    readPermission: async () =>
+      (await Notifications.getPermissionsAsync()).granted ? 'granted' : 'denied',
+
     async register() {
       await BackgroundTask.registerTaskAsync(catchUpTask, { minimumInterval: 15 });
       // The backend delivers to the sign-in itself, so the token need only say what kind of device it is.

@@ -21,6 +21,11 @@ export function systemPush(): PushService {
       return isGranted ? 'granted' : 'denied';
     },
 
+    readPermission: () =>
+      Promise.resolve(
+        'Notification' in window && Notification.permission === 'granted' ? 'granted' : 'denied',
+      ),
+
     register: async () => ((await active()) ? 'browser' : null),
 
     async unregister() {

@@ -170,6 +170,8 @@ test('check 10: offline, cached data shows under the banner with actions disable
   await phone.sees(/^Loaded: \w+ \d\d:\d\d$/);
   for (const name of ['Acknowledge SR-000001', 'New request'])
     await expect(phone.button(name)).toBeDisabled();
+  await phone.tap('Mine');
+  await phone.sees('SR-000001');
   await phone.type({ Search: 'nagp' });
   await phone.tap(/^SR-000002/);
   await phone.sees(placement.driverName);

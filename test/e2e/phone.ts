@@ -6,6 +6,7 @@ export function asPhone(page) {
   const named = (name) => ({ name, exact: typeof name === 'string' });
   // Screens under the top one stay in the page, hidden or inert.
   const onTop = page.locator(':not([inert] *)');
+  let [lastMiddle, lastTapAt] = [0, 0];
   const phone = {
     page,
     taps: 0,
@@ -16,7 +17,15 @@ export function asPhone(page) {
     seesNo: (words) => expect(phone.text(words)).toHaveCount(0),
     tab: (name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click(),
     async tap(...names) {
-      for (const name of names) await phone.button(name).click();
+      for (const name of names) {
+        const { x, width } = await phone.button(name).boundingBox();
+        const middle = x + width / 2;
+        // The app takes two quick taps on one spot for a double tap.
+        if (Math.abs(middle - lastMiddle) < 30)
+          await page.waitForTimeout(Math.max(0, lastTapAt + 360 - Date.now()));
+        await phone.button(name).click();
+        [lastMiddle, lastTapAt] = [middle, Date.now()];
+      }
       phone.taps += names.length;
     },
     /** A field that does not have the focus costs a tap. */

@@ -120,6 +120,31 @@ test('a driver deactivated while the form is open is refused, and the form keeps
   await expect(phone.button(/^Vehicle DL 1 AB 123/)).toBeVisible();
 });
 
+test('an old draft comes back with what a colleague did meanwhile', async ({
+  team,
+  shipment,
+  phone,
+}) => {
+  await phone.tap('Create placement');
+  await phone.type({ 'Rate amount': '24000' });
+  await act(
+    await team.add('dispatcher', 'Colleague'),
+    shipment,
+    'placement',
+    aPlacement(await addCrew(team.admin)),
+  );
+  await phone.sees('This shipment is now placed, so this cannot be saved.');
+  await phone.tap('Back', 'Edit placement');
+  for (const words of ['Placement live, by Colleague', 'At ₹24,000.00 per trip'])
+    await phone.sees(words);
+});
+
+test('a Go live whose reply was lost ends on the placed shipment', async ({ phone }) => {
+  await phone.page.route('**/api/**/placement', (route) => route.fetch().then(() => route.abort()));
+  await phone.tap('Create placement', /Use$/, 'Go live');
+  await expect(phone.button('Mark received')).toBeEnabled();
+});
+
 test('a warning shows as soon as it applies, and can be accepted', async ({
   team,
   crew,
@@ -183,6 +208,36 @@ test("an edit is reviewed, needs a reason after Received, and keeps a colleague'
   await phone.sees('Vehicle, changed');
   await phone.sees('₹2,400.00 per ton');
   await phone.seesNo('Rate, changed');
+});
+
+test("after a conflict an edit keeps the colleague's truck, and its own rate whole", async ({
+  team,
+  crew,
+  openPhone,
+}) => {
+  const spare = await addCrew(team.admin, {
+    vendor: crew.vendor,
+    driver: { name: 'Relief Driver' },
+  });
+  const shipment = await shipmentIn(team, 'placed', { crew });
+  const phone = await openPhone(team.dispatcher, at(shipment));
+  await phone.tap('Edit placement', /^Driver Usual/, /^Relief Driver/);
+  await phone.type({ 'Rate amount': '2200' });
+  const theirs = {
+    version: shipment.version,
+    vehicleId: spare.vehicle.id,
+    rateAmount: 31_000,
+    rateBasis: 'trip',
+  };
+  await team.dispatcher.put(`${at(shipment)}/placement`, aPlacement(crew, theirs));
+  await phone.tap('Review changes', 'Save changes');
+  await expect(phone.button(new RegExp(`^Vehicle ${spare.vehicle.registrationNo}`))).toBeVisible();
+  await phone.tap('Review changes', 'Save changes');
+
+  await phone.sees('₹2,200.00 per ton');
+  expect((await team.bu.get(at(shipment))).placement).toMatchObject(
+    aPlacement(spare, { rateAmount: 2200 }),
+  );
 });
 
 test('the panel offers calls, and shares the truck without the rate', async ({

@@ -18,6 +18,9 @@ test('the form suggests earlier places, and asks before discarding', async ({
   await phone.tap('Back', 'Keep editing');
   await expect(phone.field('Origin')).toHaveValue('Hyderabad');
   await phone.page.goBack();
+  await phone.tap('Keep editing');
+  await phone.tap('Today', 'Tomorrow');
+  await phone.page.goBack();
   await phone.tap('Discard');
   await expect(phone.button('New request')).toBeVisible();
 });
@@ -72,14 +75,37 @@ test('a request whose reply was lost is not raised twice, even after a correctio
   expect((await team.bu.get('/shipments')).items).toMatchObject([{ weightKg: 900 }]);
 });
 
-test('a double tap on a row acknowledges that row alone', async ({ team, openPhone }) => {
-  await shipmentIn(team, 'requested');
-  await shipmentIn(team, 'requested');
+test('the second half of a double tap presses nothing that the first put under the thumb', async ({
+  team,
+  openPhone,
+}) => {
+  const shipments = [
+    await shipmentIn(team, 'requested'),
+    await shipmentIn(team, 'requested'),
+    await shipmentIn(team, 'placed'),
+  ];
   const phone = await openPhone(team.dispatcher);
-  await phone.button('Acknowledge SR-000001').dblclick();
-  await phone.sees('SR-000001 acknowledged');
-  await phone.tab('Acknowledged, 1');
-  await expect(phone.button(/^SR-/)).toHaveText([/SR-000001/]);
+  await phone.sees('SR-000002');
+  // With its clock stopped, the page finds any two taps quick, however slow this machine is.
+  await phone.page.evaluate(() => (performance.now = () => 1e9));
+  async function doubleTap(name, whatAppears) {
+    await phone.button(name).hover();
+    for (const isSecond of [false, true]) {
+      if (isSecond) await whatAppears();
+      await phone.page.mouse.down();
+      await phone.page.mouse.up();
+    }
+  }
+
+  await doubleTap('Acknowledge SR-000001', () => phone.seesNo('SR-000001'));
+  await phone.tab('Placed');
+  await phone.tap(/^SR-000003/);
+  await doubleTap('Mark received', () => phone.sees('Confirm'));
+  await phone.tap('Dismiss');
+  const statuses = await Promise.all(
+    shipments.map(async (shipment) => (await team.bu.get(at(shipment))).status),
+  );
+  expect(statuses).toEqual(['acknowledged', 'requested', 'placed']);
 });
 
 for (const [timeZone, timezoneId, midnight] of [

@@ -40,7 +40,8 @@ function renewedToken(era: number): Promise<string> {
 
 /** Runs `work` with a current access token, renewing it before it expires or once it is refused. */
 export async function withToken<Reply>(work: (token: string) => Promise<Reply>): Promise<Reply> {
-  const era = currentEra();
+  const { era, profile } = useAccount.getState();
+  if (!profile) throw unauthenticated();
   try {
     const held = await keyring.load();
     const isFresh = held && held.expiresAt - Date.now() > renewEarlyMs;

@@ -12,7 +12,7 @@ interface Listeners {
 }
 
 const backoffMs = (failures: number) =>
-  Math.min(30_000, 500 * 2 ** failures) * (0.5 + Math.random() / 2);
+  Math.min(30_000, 250 * 2 ** failures) * (0.5 + Math.random() / 2);
 
 /** Keeps one socket open until the answered function is called. */
 export function keepSocketOpen({ onMessage, onLost }: Listeners): () => void {
@@ -35,7 +35,10 @@ export function keepSocketOpen({ onMessage, onLost }: Listeners): () => void {
   function retryLater(): void {
     hangUp();
     onLost();
-    after(backoffMs(failures++), connect);
+    failures += 1;
+    // Android runs no timer in the background, so there the first try cannot wait for one.
+    if (failures === 1 && AppState.currentState === 'background') connect();
+    else after(backoffMs(failures), connect);
   }
 
   function connect(): void {

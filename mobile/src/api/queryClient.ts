@@ -53,7 +53,7 @@ export const listQuery = <Reply extends Page<unknown>>(read: Read) =>
 /** Reloads what is on screen of a topic, or of all, and marks the rest stale. */
 export async function refresh(...queryKey: Topic | []): Promise<void> {
   // A read already under way may predate the change. On a slow link it is better finished than restarted.
-  const wasLoading = queryClient.isFetching({ queryKey }) > 0;
+  const underWay = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  await Promise.allSettled(underWay.flatMap((query) => query.promise ?? []));
   await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-  if (wasLoading) await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }

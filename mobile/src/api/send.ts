@@ -16,7 +16,7 @@ export async function send<Reply>(call: Call): Promise<Reply> {
   // A proxy's error page or a Wi-Fi login page is no answer from our server.
   const isSuccess = status === 204 || (status === 200 && typeof body === 'object');
   const refusal = !isSuccess && status !== 503 && isRefusalBody(body) ? body : undefined;
-  setOffline(!isSuccess && !refusal);
+  if (!isSuccess && !refusal) setOffline(true);
 
   if (isSuccess) return body as Reply;
   throw refusal ? new Refusal(refusal.code, refusal.message, refusal) : new Unreachable();

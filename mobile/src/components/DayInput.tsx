@@ -7,14 +7,19 @@ import { useColors, useScheme } from '../theme';
 import type { DayInputProps } from './dayInputProps';
 import { PickerField } from './PickerField';
 
+// The iOS calendar reports no tap on the day that it opens on, and reports every turn of its wheels.
+const isInline = Platform.OS === 'ios';
+
 export function DayInput({ label, value, onChange, earliest, isWrong }: DayInputProps) {
   const colors = useColors();
   const scheme = useScheme();
   const [isOpen, setOpen] = useState(false);
+  const shownDay = value || (earliest ?? dayOnDevice(new Date()));
 
   function toggle(): void {
     Keyboard.dismiss();
     setOpen(!isOpen);
+    if (isInline && !isOpen) onChange(shownDay);
   }
 
   return (
@@ -31,14 +36,14 @@ export function DayInput({ label, value, onChange, earliest, isWrong }: DayInput
       {isOpen && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display={isInline ? 'inline' : 'default'}
           themeVariant={scheme}
           accentColor={colors.primary.ink}
-          value={parseISO(value || (earliest ?? dayOnDevice(new Date())))}
+          value={parseISO(shownDay)}
           minimumDate={earliest ? parseISO(earliest) : undefined}
           onDismiss={() => setOpen(false)}
           onValueChange={(_event, date) => {
-            setOpen(false);
+            setOpen(isInline);
             onChange(dayOnDevice(date));
           }}
         />

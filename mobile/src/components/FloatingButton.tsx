@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { radius, readableColumn, space, themedStyles } from '../theme';
 import { Button, type ButtonProps } from './Button';
 
@@ -7,6 +8,7 @@ const reach = 120;
 /** Hovers over the end of a list, under the thumb. */
 export function FloatingButton(props: ButtonProps) {
   const styles = useStyles();
+  if (useKeyboardOpen()) return null;
   return (
     <View style={styles.anchor}>
       <View style={styles.float}>

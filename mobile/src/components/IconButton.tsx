@@ -11,7 +11,12 @@ interface Props extends TapProps {
 export function IconButton({ icon, label, isTinted, ...rest }: Props) {
   const styles = useStyles();
   return (
-    <Tap aria-label={label} style={[styles.button, isTinted && styles.tinted]} {...rest}>
+    <Tap
+      aria-label={label}
+      kin={label}
+      style={[styles.button, isTinted && styles.tinted]}
+      {...rest}
+    >
       <Icon name={icon} size={isTinted ? 20 : 22} tone={isTinted ? 'primary' : 'text'} />
     </Tap>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -10,6 +11,7 @@ interface Props {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
     <Text kind="label" tone="red" role="alert">
       {message}

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { Awaiting } from './Placeholder';
-import { Screen, Scroll } from './Screen';
+import { Screen } from './Screen';
+import { Scroll } from './Scroll';
 
 /** A screen whose record has not arrived. */
 export function LoadingScreen({

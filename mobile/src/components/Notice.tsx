@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { wordsFor } from '../api/failures';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -25,10 +26,10 @@ interface Props {
 
 export function Notice({ tone, text, detail, icon = icons[tone], action, isBanner }: Props) {
   const { tint, ink } = useColors()[tone];
+  useAnnouncement(tone === 'red' ? text : undefined);
   return (
     <Row
       role={tone === 'red' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[
         isBanner ? styles.banner : styles.box,
         { backgroundColor: tint, borderColor: `${ink}33` },

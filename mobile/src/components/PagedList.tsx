@@ -1,8 +1,16 @@
 import type { Page } from '@haulgate/domain';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  Platform,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { useAction } from '../hooks/useAction';
+import { useSettled } from '../hooks/useSettled';
 import { useIsOffline } from '../store/connection';
 import { readableColumn, space, useColors } from '../theme';
 import { Button } from './Button';
@@ -30,6 +38,7 @@ export function List<Item extends { id: string }>({
       ItemSeparatorComponent={isRuled ? Hairline : Gap}
       contentContainerStyle={[styles.content, !isRuled && styles.clearOfButton]}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       tabIndex={0}
       initialNumToRender={6}
       maxToRenderPerBatch={3}
@@ -58,6 +67,8 @@ export function PagedList<Item extends { id: string }>({
   const isOffline = useIsOffline();
   const pull = useAction(query.refetch);
   const { data, hasNextPage, isFetching, isError } = query;
+  // The last search's rows stay, and on a slow link must not pass for this one's.
+  const isSearching = useSettled(query.isPlaceholderData, 250) && query.isPlaceholderData;
   // A row that moved while the pages loaded can be on two of them.
   const items = useMemo(
     () => [
@@ -79,7 +90,13 @@ export function PagedList<Item extends { id: string }>({
   return (
     <List
       data={items}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        isSearching ? (
+          <ActivityIndicator aria-label="Searching" color={colors.primary.ink} style={styles.end} />
+        ) : (
+          header
+        )
+      }
       ListEmptyComponent={
         data && !query.isPlaceholderData ? <Placeholder {...empty} /> : <Awaiting query={query} />
       }

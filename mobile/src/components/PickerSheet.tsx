@@ -14,6 +14,7 @@ interface FrameProps {
   search: Pick<Search, 'field'>;
   filters?: ReactNode;
   footer?: ReactNode;
+  onEnter?: () => void;
 }
 
 function PickerFrame({
@@ -22,12 +23,18 @@ function PickerFrame({
   search,
   filters,
   footer,
+  onEnter,
   children,
 }: FrameProps & { children: ReactNode }) {
   return (
     <Sheet title={title} footer={footer} holdsList>
       <Toolbar>
-        <SearchField autoFocus placeholder={placeholder} {...search.field} />
+        <SearchField
+          autoFocus
+          onSubmitEditing={onEnter}
+          placeholder={placeholder}
+          {...search.field}
+        />
         {filters}
       </Toolbar>
       {children}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { wordsFor } from '../api/failures';
+import { isRefusal, wordsFor } from '../api/failures';
 import { useIsOffline } from '../store/connection';
 import { radius, readableColumn, space, themedStyles, type Tone } from '../theme';
 import { Button } from './Button';
@@ -66,6 +66,15 @@ export function Awaiting({
     );
   }
   if (!query.error || query.isFetching) return <Skeleton />;
+  if (isRefusal(query.error, 'not_found')) {
+    return (
+      <Placeholder
+        icon="search-outline"
+        title={query.error.message}
+        hint="Go back and look for it in the list."
+      />
+    );
+  }
   const retry = <Button label="Retry" look="soft" icon="refresh" onPress={query.refetch} />;
   return (
     <Placeholder

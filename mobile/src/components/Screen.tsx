@@ -1,8 +1,8 @@
 import { messages } from '@haulgate/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
-import { Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { useEdges } from '../hooks/useKeyboardOpen';
 import { formatMoment } from '../format/times';
 import { useIsOffline } from '../store/connection';
 import { readableColumn, size, space, themedStyles } from '../theme';
@@ -41,7 +41,7 @@ export function OfflineBanner({ loadedAt }: Pick<Props, 'loadedAt'>) {
 export function Screen({ title, start, end, footer, loadedAt, children }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useEdges();
   // A phone's own stack slides its screens. A browser's does not.
   const slide = Platform.OS === 'web' && !start ? space.xxl : 0;
   return (
@@ -72,18 +72,6 @@ export function Screen({ title, start, end, footer, loadedAt, children }: Props)
   );
 }
 
-/** The scrolling body of a screen or sheet. It takes focus so that a keyboard can scroll it. */
-export function Scroll(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().content}
-      {...props}
-    />
-  );
-}
-
 /** Search and filters, which stay in place above a list. */
 export function Toolbar({ children }: { children: ReactNode }) {
   return <View style={useStyles().toolbar}>{children}</View>;
@@ -102,7 +90,6 @@ const useStyles = themedStyles((colors) => ({
   title: { flex: 1, textAlign: 'center' },
   end: { minWidth: size.target },
   body: { flex: 1 },
-  content: { ...readableColumn, gap: space.md, padding: space.lg },
   toolbar: {
     ...readableColumn,
     gap: space.sm,

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEdges } from '../hooks/useKeyboardOpen';
 import { radius, readableColumn, space, themedStyles } from '../theme';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
-import { OfflineBanner, Scroll } from './Screen';
+import { OfflineBanner } from './Screen';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 export function Sheet({ title, footer, holdsList, children }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useEdges();
   const dismiss = () => navigation.goBack();
   return (
     <Layer onEscape={dismiss} style={[styles.scrim, { paddingTop: top + space.xl }]}>
@@ -28,6 +29,7 @@ export function Sheet({ title, footer, holdsList, children }: Props) {
       <Entrance
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         y={160}
         style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,18 +8,30 @@ import {
 } from 'react-native';
 import { useConnection } from '../store/connection';
 import { size } from '../theme';
+import { isStrayTap } from './doubleTap';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
   /** For a control that stays on or off. */
   isOn?: boolean;
+  /** Controls of one kin, such as every Back, may be tapped one straight after another. */
+  kin?: string;
   /** Disables it while offline. */
   needsServer?: boolean;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed or disabled. */
-export function Tap({ onPress, style, isOn, needsServer = false, disabled, ...rest }: TapProps) {
+export function Tap({
+  onPress,
+  style,
+  isOn,
+  kin,
+  needsServer = false,
+  disabled,
+  ...rest
+}: TapProps) {
+  const id = useId();
   const isDisabled = useConnection((state) => needsServer && state.isOffline) || Boolean(disabled);
   return (
     <Pressable
@@ -26,7 +39,9 @@ export function Tap({ onPress, style, isOn, needsServer = false, disabled, ...re
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       disabled={isDisabled}
-      onPress={() => void onPress()}
+      onPress={(event) => {
+        if (!isStrayTap(kin ?? id, event)) onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

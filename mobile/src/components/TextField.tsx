@@ -56,6 +56,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={isWrong}
           maxFontSizeMultiplier={largestTextScale}
+          scrollEnabled={rest.multiline ? false : undefined}
           placeholderTextColor={colors.neutral.ink}
           onFocus={(event) => {
             setFocused(true);

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { hideToast, useToast } from '../store/toast';
 import { radius, space, themedStyles } from '../theme';
 import { Text } from './Text';
@@ -12,10 +13,10 @@ export function Toast() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, shownForMs);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -3,9 +3,9 @@ import type { Rate } from '@haulgate/domain';
 const plain = new Intl.NumberFormat(undefined, { maximumFractionDigits: 5 });
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
-export const formatNumber = (value: number) => plain.format(value);
+export const formatQuantity = (value: number) => plain.format(value);
 
-export const formatKg = (weightKg: number) => `${formatNumber(weightKg)}\u00a0kg`;
+export const formatKg = (weightKg: number) => `${formatQuantity(weightKg)}\u00a0kg`;
 
 /** Always two decimals, which is what is stored: a currency's own count could round them away. */
 export function formatMoney(amount: number, currency: string): string {

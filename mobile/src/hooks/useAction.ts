@@ -17,6 +17,5 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
     work(...args).then(() => finish(), finish);
   }
 
-  const clearError = () => setState((old) => (old.error ? { isBusy: old.isBusy } : old));
-  return { ...state, run, clearError };
+  return { ...state, run };
 }

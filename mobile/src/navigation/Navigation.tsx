@@ -42,6 +42,13 @@ const asSheet = {
   gestureEnabled: false,
 } as const;
 
+/** An alert can open a shipment over a sheet, which iOS would otherwise present as a system modal. */
+function presentationOf(key: string, routes: readonly { key: string; name: string }[] = []) {
+  const firstSheet = routes.findIndex(({ name }) => name === 'Sheet');
+  const isBelow = routes.slice(0, firstSheet).some((route) => route.key === key);
+  return firstSheet === -1 || isBelow ? 'card' : 'containedModal';
+}
+
 function Stack({
   children,
   ...container
@@ -63,7 +70,14 @@ function Stack({
       documentTitle={{ enabled: false }}
       {...container}
     >
-      <Navigator screenOptions={{ headerShown: false, animation, animationDuration: motionMs }}>
+      <Navigator
+        screenOptions={({ route, navigation: stack }) => ({
+          headerShown: false,
+          animation,
+          animationDuration: motionMs,
+          presentation: presentationOf(route.key, stack.getState()?.routes),
+        })}
+      >
         {children}
       </Navigator>
     </NavigationContainer>

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { confirm } from './confirm';
-import { isFinished } from './useLeave';
+import { undoBrowserBack, warnBeforeUnload } from './pageExits';
+import { isFinished, useLeave } from './useLeave';
 
 const question = {
   title: 'Discard what you typed?',
@@ -12,8 +14,16 @@ const question = {
 export function useDiscardGuard(hasTyped: boolean): void {
   const navigation = useNavigation();
   const { key } = useRoute();
+  const leave = useLeave();
+
+  async function ask(isBrowserBack: boolean): Promise<void> {
+    if (isBrowserBack) await undoBrowserBack();
+    if (await confirm(question)) leave();
+  }
+
+  useEffect(() => (hasTyped ? warnBeforeUnload() : undefined), [hasTyped]);
   usePreventRemove(hasTyped, ({ data: { action } }) => {
     if (isFinished(key)) navigation.dispatch(action);
-    else void confirm(question).then((isSure) => isSure && navigation.dispatch(action));
+    else void ask(action.type === 'RESET');
   });
 }

@@ -11,10 +11,18 @@ export function useLeave(): () => void {
   const { key } = useRoute();
   return useCallback(() => {
     const stack = navigation.getState();
-    // A slow save can finish after its user has already left.
-    if (!stack?.routes.some((route) => route.key === key)) return;
+    const index = stack?.routes.findIndex((route) => route.key === key) ?? -1;
+    // A slow save can finish after its user has left, or while they are being asked about leaving.
+    if (!stack || index === -1) return;
+    const leaving = stack.routes
+      .slice(index, index + 2)
+      .filter((route) => route.key === key || route.name === 'Sheet');
     finishedRoutes.add(key);
-    navigation.dispatch({ ...StackActions.pop(), source: key, target: stack.key });
+    navigation.dispatch({
+      ...StackActions.pop(leaving.length),
+      source: leaving[leaving.length - 1]?.key,
+      target: stack.key,
+    });
     finishedRoutes.delete(key);
   }, [navigation, key]);
 }

@@ -12,7 +12,11 @@ const write = (key: string, value: Credentials) =>
   SecureStore.setItemAsync(key, JSON.stringify(value), options);
 
 let current: Promise<Credentials | null> | undefined;
-const load = () => (current ??= read('credentials'));
+const load = () =>
+  (current ??= read('credentials').catch((error: unknown) => {
+    current = undefined;
+    throw error;
+  }));
 
 export const keyring: Keyring = {
   usesCookie: false,
@@ -24,9 +28,12 @@ export const keyring: Keyring = {
   async retire() {
     const retiring = load();
     current = Promise.resolve(null);
-    const credentials = await retiring;
-    if (credentials) await write('retired', credentials);
-    await SecureStore.deleteItemAsync('credentials', options);
+    try {
+      const credentials = await retiring;
+      if (credentials) await write('retired', credentials);
+    } finally {
+      await SecureStore.deleteItemAsync('credentials', options);
+    }
   },
   async revokeRetired(revoke) {
     const retired = await read('retired');

@@ -11,6 +11,8 @@ export type PushPermission = 'granted' | 'denied';
 /** Shows the backend's deliveries on this device. Each entry point hands in its own. */
 export interface PushService {
   requestPermission(): Promise<PushPermission>;
+  /** The permission as it stands, with no prompt. */
+  readPermission(): Promise<PushPermission>;
   /** Answers a token that names this device, or null if it cannot show alerts. */
   register(): Promise<string | null>;
   /** Also removes the alerts that are still showing. */

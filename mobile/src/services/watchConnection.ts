@@ -10,7 +10,10 @@ const probeEveryMs = 3000;
 export function watchConnection(): () => void {
   function probe(): void {
     if (useConnection.getState().isOffline)
-      send({ method: 'GET', path: '/health' }).catch(() => undefined);
+      send({ method: 'GET', path: '/health' }).then(
+        () => setOffline(false),
+        () => undefined,
+      );
   }
 
   // Queries follow our verdict, not the browser's.

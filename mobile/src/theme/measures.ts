@@ -10,5 +10,3 @@ export const railFrom = 900;
 export const readableColumn = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
 
 export const motionMs = 200;
-
-export const doubleTapMs = 400;

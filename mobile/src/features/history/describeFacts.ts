@@ -1,6 +1,6 @@
 import { isOneOf, rateBases, roles, type Facts } from '@haulgate/domain';
 import type { Fact } from '../../components/FactGrid';
-import { formatKg, formatMoney, formatNumber, formatRate } from '../../format/numbers';
+import { formatKg, formatMoney, formatQuantity, formatRate } from '../../format/numbers';
 import { formatDay, formatMoment } from '../../format/times';
 import { roleNames, wordFor } from '../../format/words';
 
@@ -40,7 +40,7 @@ const readable: Record<string, [label: string, show?: Show]> = {
   phone: ['Phone'],
   licenceNo: ['Licence'],
   rateAmount: ['Rate', asRate],
-  distanceKm: ['Distance', (value) => `${formatNumber(Number(value))} km`],
+  distanceKm: ['Distance', (value) => `${formatQuantity(Number(value))} km`],
   total: ['Total', (value, { currency }) => formatMoney(Number(value), String(currency))],
   receivedAt: ['Received', formatMoment],
   loadedAt: ['Loaded', formatMoment],

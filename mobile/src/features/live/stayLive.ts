@@ -1,9 +1,10 @@
+import { AppState } from 'react-native';
 import { keepSocketOpen } from '../../api/liveSocket';
 import { refresh } from '../../api/queryClient';
 import { reloadProfile } from '../auth/session';
 import { refreshConcernsOf } from '../concerns/concernApi';
 import { takeDelivery } from '../notifications/alerts';
-import { askForAlerts, registerDevice } from '../notifications/pushStatus';
+import { askForAlerts, registerDevice, usePushStatus } from '../notifications/pushStatus';
 import { stockTabs } from '../shipments/stockForOffline';
 
 /** Runs `work` after `delayMs`, once for all the times that it is asked for meanwhile. */
@@ -54,6 +55,11 @@ export function stayLive(): () => void {
   const restock = batched(stockTabs, between(5000, 20_000), signal);
 
   quietly(askForAlerts);
+  // Alerts may have been turned on or off in the system's settings.
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && quietly(registerDevice),
+  );
   const closeSocket = keepSocketOpen({
     onLost: () => quietly(reloadProfile),
     onMessage(message, reply) {
@@ -81,5 +87,7 @@ export function stayLive(): () => void {
   return () => {
     ending.abort();
     closeSocket();
+    foreground.remove();
+    usePushStatus.setState({}, true);
   };
 }

@@ -10,8 +10,9 @@ export const inactiveTag: TagProps = {
   tone: 'neutral',
 };
 
-export function availabilityOf({ active, engagement }: Vehicle | Driver): TagProps {
+export function availabilityOf({ active, vendor, engagement }: Vehicle | Driver): TagProps {
   if (!active) return inactiveTag;
+  if (!vendor.active) return { ...inactiveTag, label: 'Vendor inactive' };
   if (!engagement) return { label: 'Free', icon: 'checkmark-circle', tone: 'green' };
   const { reference, dispatchedAt } = engagement;
   if (isHeld(engagement) || !dispatchedAt)

@@ -1,6 +1,7 @@
-import { brief, type MasterKind, type Vendor } from '@haulgate/domain';
+import { brief, isHeld, type MasterKind, type Vendor } from '@haulgate/domain';
 import { Button } from '../../components/Button';
 import { Failure, Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { changeMaster, type Master, type MasterEdits } from './masterApi';
 import { MasterRow } from './MasterRow';
@@ -19,12 +20,17 @@ export function TwinOffer({ kind, twin, vendor, onTake }: Props) {
     changeMaster(kind, twin.id, { ...edits, active: true }).then(onTake),
   );
   const newOwner = 'vendorId' in twin && twin.vendorId !== vendor?.id && vendor;
+  const isBusyElsewhere =
+    'engagement' in twin && twin.engagement !== null && isHeld(twin.engagement);
   return (
     <>
       <Notice tone="blue" text={`This ${kind} is already on your list.`} />
       <MasterRow record={twin} onPress={() => run({})} />
       <Failure error={error} />
-      {newOwner && (
+      {newOwner && isBusyElsewhere && (
+        <Text kind="small">It can move to another vendor once its shipment is dispatched.</Text>
+      )}
+      {newOwner && !isBusyElsewhere && (
         <Button
           label={`Move to ${brief(newOwner.name)}`}
           look="soft"

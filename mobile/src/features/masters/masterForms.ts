@@ -1,4 +1,4 @@
-import { isPhone, masterFields, readWeight, type MasterKind } from '@haulgate/domain';
+import { codeKey, isPhone, masterFields, readWeight, type MasterKind } from '@haulgate/domain';
 import type { ZodType } from 'zod';
 import { typedNumber } from '../../components/form/typedNumber';
 import type { TextFieldProps } from '../../components/TextField';
@@ -52,7 +52,10 @@ export function typedValues(kind: MasterKind, values: Master | MasterEdits): Typ
 }
 
 /** A new record starts from the text that was just searched for. */
-export const startFromSearch = (text: string): MasterEdits =>
-  isPhone(text)
-    ? { registrationNo: text, phone: text, contactPhone: text }
-    : { registrationNo: text.toUpperCase(), name: text };
+export function startFromSearch(text: string): MasterEdits {
+  const registrationNo = text.toUpperCase();
+  if (isPhone(text)) return { registrationNo, phone: text, contactPhone: text };
+  return /\d{6}/.test(codeKey(text))
+    ? { registrationNo, licenceNo: registrationNo }
+    : { registrationNo, name: text };
+}

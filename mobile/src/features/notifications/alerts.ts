@@ -31,8 +31,12 @@ async function raiseAlerts({ items, waiting }: Delivery, era: number): Promise<v
     body: 'They came while you were away.',
     shipmentId: null,
   };
-  for (const alert of needsSummary ? [summary] : unseen.slice(memory.summedUp))
-    await services().push.show(alert);
+  for (const alert of needsSummary ? [summary] : unseen.slice(memory.summedUp)) {
+    // One that cannot be shown is still in the list, and must not hold up the rest.
+    await services()
+      .push.show(alert)
+      .catch(() => undefined);
+  }
 
   await storage.write('alerts', {
     ids: [...memory.ids, ...unseen.map(({ id }) => id)].slice(-rememberedAlerts),
@@ -46,7 +50,6 @@ async function raiseAlerts({ items, waiting }: Delivery, era: number): Promise<v
 export async function takeDelivery(delivery: Delivery): Promise<string[]> {
   const { era } = useAccount.getState();
   // The socket, the background task and other tabs can all be handed the same delivery.
-  // An alert that cannot be shown is confirmed all the same: it is still in the list.
   await oneAtATime('alerts', () => raiseAlerts(delivery, era)).catch(() => undefined);
   return delivery.items.map(({ id }) => id);
 }

@@ -9,16 +9,15 @@ export const usePushStatus = create<{ permission?: PushPermission; isBannerDismi
 
 /** Tells the server that this device takes alerts, if it does. It is safe to repeat. */
 export async function registerDevice(): Promise<void> {
-  if (usePushStatus.getState().permission !== 'granted') return;
-  const token = await services().push.register();
-  if (token) await api.put('/me/push-token', { token });
-  else usePushStatus.setState({ permission: 'denied' });
+  const { push } = services();
+  const token = (await push.readPermission()) === 'granted' ? await push.register() : null;
+  usePushStatus.setState({ permission: token ? 'granted' : 'denied' });
+  // Offline this fails, and is repeated when the live socket next connects.
+  if (token) await api.put('/me/push-token', { token }).catch(() => undefined);
 }
 
 export async function askForAlerts(): Promise<PushPermission> {
   const permission = await services().push.requestPermission();
-  usePushStatus.setState({ permission });
-  // Offline this fails, and is repeated when the live socket next connects.
-  await registerDevice().catch(() => undefined);
+  await registerDevice();
   return permission;
 }

@@ -28,9 +28,17 @@ export function CrewPicker<Part extends keyof CrewOptions>({
   const [within, setWithin] = useState(vendor);
   const narrowed = useSearchedList(optionsQuery(shipment.id, part, { q, vendorId: within?.id }));
   const hasNoMatch = within !== null && narrowed.data?.pages[0]?.items.length === 0;
-  const shown = useSearchedList(
-    optionsQuery(shipment.id, part, { q, vendorId: hasNoMatch && q ? undefined : within?.id }),
+  // Asked alongside, so that a miss costs no second wait.
+  const widened = useSearchedList(
+    optionsQuery(shipment.id, part, { q, vendorId: q ? undefined : within?.id }),
   );
+  const shown = hasNoMatch ? widened : narrowed;
+
+  function pickOnlyMatch(): void {
+    const [only, another] = shown.data?.pages[0]?.items ?? [];
+    if (only && !another && !shown.isPlaceholderData && q === search.field.value.trim())
+      onPick(only);
+  }
 
   const filters = vendor && (
     <>
@@ -51,6 +59,7 @@ export function CrewPicker<Part extends keyof CrewOptions>({
       placeholder={masterSearchHints[part]}
       search={search}
       filters={filters}
+      onEnter={pickOnlyMatch}
       query={shown}
       renderRow={(record) => (
         <MasterRow record={record} loadKg={shipment.weightKg} onPress={() => onPick(record)} />

@@ -1,11 +1,20 @@
-import { brief, draftTerms, laneName, mayTakeStep, type ShipmentDetail } from '@haulgate/domain';
-import { useState } from 'react';
+import {
+  brief,
+  draftTerms,
+  laneName,
+  mayTakeStep,
+  type EditReason,
+  type ShipmentDetail,
+} from '@haulgate/domain';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { isRefusal } from '../../api/failures';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { Failure, Notice } from '../../components/Notice';
 import { Awaiting } from '../../components/Placeholder';
-import { Screen, Scroll } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { formatKg } from '../../format/numbers';
 import { formatDay, nameOfDay } from '../../format/times';
@@ -14,36 +23,51 @@ import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useLeave } from '../../navigation/useLeave';
 import { useMe } from '../../store/account';
-import { ShipmentNews } from '../shipments/ShipmentNews';
+import { Overtaken, ShipmentNews } from '../shipments/ShipmentNews';
 import { usePinnedShipment } from '../shipments/usePinnedShipment';
 import { CrewCard } from './CrewCard';
-import { LiveChecklist, liveRules } from './LiveChecklist';
+import { editDraft, useDrafts } from './drafts';
+import { PlacementFooter } from './PlacementFooter';
 import { RateCard } from './RateCard';
 import { RecentOnLane } from './RecentOnLane';
 import { submitPlacement } from './submitPlacement';
-import { usePlacementForm } from './usePlacementForm';
+import { liveRules, usePlacementForm } from './usePlacementForm';
 import { Warnings } from './Warnings';
 
 export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
   const me = useMe();
   const today = useToday();
   const leave = useLeave();
-  const { seen, attempt, news } = usePinnedShipment(shipment);
+  const { seen, attempt, news } = usePinnedShipment(
+    shipment,
+    useDrafts.getState()[shipment.id]?.eventsSeen,
+  );
   const { weightKg, requiredDate, placement: live } = seen;
   const form = usePlacementForm(seen);
   const [openedOnDraft, setOpenedOnDraft] = useState(form.hasDraft);
   const [hasTried, setTried] = useState(false);
   const missing = liveRules.flatMap((rule) => form.blockers[rule] ?? []).join(' ');
-  const isOpenToMe = mayTakeStep(live ? 'editPlacement' : 'place', me, seen);
+  const isOpenToMe = mayTakeStep(live ? 'editPlacement' : 'place', me, shipment);
+  const amountField = useRef<TextInput>(null);
+
+  // The reply to Go live was lost, and a live update shows that it went through.
+  const hasGoneLive = hasTried && !live && shipment.placement?.createdBy === me.id;
+  useEffect(() => {
+    if (!hasGoneLive) return;
+    leave();
+    editDraft(shipment.id, null);
+  }, [hasGoneLive, leave, shipment.id]);
 
   const submit = useAction(async () => {
     const { vendor, vehicle, driver } = form.crew;
     const { rate } = form.reading;
     setTried(true);
+    if (missing === form.reading.amountProblem) amountField.current?.focus();
     if (missing || !vendor || !vehicle || !driver || !rate) return;
-    const terms = draftTerms({ vendor, vehicle, driver }, rate, weightKg, live);
+    const termsFor = (reason: EditReason | null) =>
+      draftTerms({ vendor, vehicle, driver }, rate, weightKg, live, reason);
     try {
-      if (!(await attempt((pinned) => submitPlacement(pinned, terms, form.warnings)))) return;
+      if (!(await attempt((pinned) => submitPlacement(pinned, termsFor, form.warnings)))) return;
     } catch (error) {
       if (isRefusal(error, 'invalid')) void form.check.refetch();
       throw error;
@@ -60,16 +84,16 @@ export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
 
   const footer = form.isCrewKnown && (
     <>
+      {!isOpenToMe && <Overtaken status={shipment.status} />}
       {hasTried && missing ? (
         <Notice tone="red" text={missing} />
       ) : (
         <Failure error={submit.error} />
       )}
-      <LiveChecklist blockers={form.blockers} />
-      <Button
+      <PlacementFooter
+        form={form}
         label={live ? 'Review changes' : 'Go live'}
         icon={live ? 'swap-horizontal' : 'flash-outline'}
-        needsServer
         disabled={!isOpenToMe}
         isBusy={submit.isBusy}
         onPress={submit.run}
@@ -92,12 +116,6 @@ export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
           </Text>
         </Column>
         <ShipmentNews events={news} />
-        {!isOpenToMe && (
-          <Notice
-            tone="amber"
-            text={`This shipment is ${seen.status}, so its placement cannot be changed.`}
-          />
-        )}
         {openedOnDraft && (
           <Notice
             tone="blue"
@@ -111,7 +129,12 @@ export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
             <CrewCard shipment={seen} form={form} showsMissing={hasTried} />
             {form.note !== undefined && <Notice tone="blue" text={form.note} />}
             <Warnings warnings={form.warnings.filter(({ code }) => code !== 'rate_unusual')} />
-            <RateCard form={form} weightKg={weightKg} showsMissing={hasTried} />
+            <RateCard
+              amountRef={amountField}
+              form={form}
+              weightKg={weightKg}
+              showsMissing={hasTried}
+            />
             <Warnings warnings={form.warnings.filter(({ code }) => code === 'rate_unusual')} />
           </>
         ) : (

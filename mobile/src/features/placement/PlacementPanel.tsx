@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Plate } from '../../components/Plate';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { formatNumber, formatRate, formatTotal } from '../../format/numbers';
+import { formatQuantity, formatRate, formatTotal } from '../../format/numbers';
 import { open } from '../../navigation/routes';
 import { openSheet } from '../../navigation/sheets';
 import { shareText } from '../../services/share';
@@ -98,7 +98,7 @@ export function PlacementPanel({ shipment }: { shipment: ShipmentDetail }) {
             label: rateBasis === 'trip' ? 'Total' : 'Estimated total',
             value: formatTotal(total, currency),
           },
-          distanceKm !== null && { label: 'Distance', value: `${formatNumber(distanceKm)} km` },
+          distanceKm !== null && { label: 'Distance', value: `${formatQuantity(distanceKm)} km` },
         ]}
       />
     </Card>

@@ -1,5 +1,6 @@
 import { currencies, rateBases, rateTotal, type Rate } from '@haulgate/domain';
-import { StyleSheet } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/Labelled';
 import { Column, Row } from '../../components/Layout';
@@ -8,7 +9,7 @@ import { OptionSheet } from '../../components/PickerSheet';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { formatMoney, formatNumber } from '../../format/numbers';
+import { formatMoney, formatQuantity } from '../../format/numbers';
 import { useSettled } from '../../hooks/useSettled';
 import { openSheet } from '../../navigation/sheets';
 import { useMe } from '../../store/account';
@@ -20,8 +21,8 @@ function Total({ rate, weightKg }: { rate: Rate; weightKg: number }) {
   if (total === null) return <Text kind="small">Total unknown without the distance.</Text>;
   const quantity = {
     trip: '1 trip',
-    ton: `${formatNumber(weightKg / 1000)} t`,
-    km: `${formatNumber(distanceKm ?? 0)} km`,
+    ton: `${formatQuantity(weightKg / 1000)} t`,
+    km: `${formatQuantity(distanceKm ?? 0)} km`,
   };
   return (
     <Row spread>
@@ -35,10 +36,12 @@ export function RateCard({
   form,
   weightKg,
   showsMissing,
+  amountRef,
 }: {
   form: PlacementFormState;
   weightKg: number;
   showsMissing: boolean;
+  amountRef: Ref<TextInput>;
 }) {
   const { typedRate, reading, setRate } = form;
   const { amount, rateBasis, currency, distance } = typedRate;
@@ -75,6 +78,7 @@ export function RateCard({
         <PickerField label="Currency" hidesLabel value={currency} onPress={pickCurrency} />
         <Column fills>
           <TextField
+            ref={amountRef}
             label="Rate amount"
             hidesLabel
             placeholder="Amount"

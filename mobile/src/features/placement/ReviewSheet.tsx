@@ -9,15 +9,15 @@ import { wordFor } from '../../format/words';
 import { Warnings } from './Warnings';
 
 interface Props {
-  changes: Fact[];
+  changesFor: (reason: EditReason | null) => Fact[];
   warnings: PlacementWarning[];
   needsReason: boolean;
-  lastReason: EditReason | null;
+  firstReason: EditReason | null;
   onSave: (review: { reason: EditReason | null }) => void;
 }
 
-export function ReviewSheet({ changes, warnings, needsReason, lastReason, onSave }: Props) {
-  const [reason, setReason] = useState(lastReason);
+export function ReviewSheet({ changesFor, warnings, needsReason, firstReason, onSave }: Props) {
+  const [reason, setReason] = useState(firstReason);
   const [hasTried, setTried] = useState(false);
   const lacksReason = needsReason && !reason;
   const footer = (
@@ -37,7 +37,7 @@ export function ReviewSheet({ changes, warnings, needsReason, lastReason, onSave
   return (
     <Sheet title="Review changes" footer={footer}>
       <Warnings warnings={warnings} />
-      <FactGrid facts={changes} />
+      <FactGrid facts={changesFor(reason)} />
       <Choices
         label={needsReason ? 'Reason' : 'Reason (optional)'}
         options={editReasons}

@@ -58,7 +58,7 @@ export function chooseVehicle(
   return underVendor(before, vendor, keepsDriver ? { vehicle } : { vehicle, driver: lastDriver });
 }
 
-export function repeatCrew(earlier: LanePlacement): CrewChange {
+export function repeatCrew(before: Crew, earlier: LanePlacement): CrewChange {
   const vendor = ifActive(earlier.vendor);
   const crew = {
     vendor,
@@ -68,7 +68,7 @@ export function repeatCrew(earlier: LanePlacement): CrewChange {
   const lost = namesLost(earlier, crew);
   if (!vendor)
     return {
-      crew,
+      crew: before,
       note: `${earlier.vendor.name} is no longer active, so only the rate was filled in.`,
     };
   return {

@@ -1,11 +1,16 @@
-import type { Crew, EditReason } from '@haulgate/domain';
+import type { Crew, EditReason, MasterKind } from '@haulgate/domain';
 import { create } from 'zustand';
 import { userStorage } from '../../services/userStorage';
 import type { TypedRate } from './typedRate';
 
 /** Only what the dispatcher changed, so that it lies over a colleague's edit and does not undo it. */
-export interface Draft extends Partial<TypedRate> {
+export interface Draft {
+  /** Whole, since an amount means nothing under another basis or currency. */
+  rate?: TypedRate;
   crew?: Crew;
+  changedParts?: MasterKind[];
+  /** How much of the timeline there was when it was last worked on. */
+  eventsSeen?: number;
   reason?: EditReason | null;
   driverSource?: 'picked' | 'lastDriver';
 }

@@ -12,6 +12,7 @@ import {
 import { isRefusal } from '../../api/failures';
 import { confirm } from '../../navigation/confirm';
 import { openSheet } from '../../navigation/sheets';
+import { showToast } from '../../store/toast';
 import { changedFacts } from '../history/describeFacts';
 import { editDraft, useDrafts } from './drafts';
 import { sendPlacement } from './placementApi';
@@ -52,28 +53,32 @@ async function sendAccepting(
 /** Goes live or saves an edit, asking what must be asked. Answers false if the dispatcher backed out. */
 export async function submitPlacement(
   seen: ShipmentDetail,
-  terms: PlacementTerms,
+  termsFor: (reason: EditReason | null) => PlacementTerms,
   warnings: PlacementWarning[],
 ): Promise<boolean> {
   if (!seen.placement) {
     return (
       (warnings.length === 0 || (await accepts(warnings, seen))) &&
-      sendAccepting(warnings, seen, terms, null)
+      sendAccepting(warnings, seen, termsFor(null), null)
     );
   }
 
   const before = termsOf(seen.placement);
-  if (changedFields(before, terms).length === 0) return true;
+  const differs = (reason: EditReason | null) => changedFields(before, termsFor(reason)).length > 0;
+  if (!differs('correction')) {
+    showToast('Nothing was changed');
+    return true;
+  }
   const review = await openSheet<{ reason: EditReason | null }>((close) => (
     <ReviewSheet
-      changes={changedFacts({ before, after: terms })}
+      changesFor={(reason) => changedFacts({ before, after: termsFor(reason) })}
       warnings={warnings}
       needsReason={needsEditReason(seen.status)}
-      lastReason={useDrafts.getState()[seen.id]?.reason ?? null}
+      firstReason={differs(null) ? (useDrafts.getState()[seen.id]?.reason ?? null) : 'correction'}
       onSave={close}
     />
   ));
   if (!review) return false;
   editDraft(seen.id, review);
-  return sendAccepting(warnings, seen, terms, review.reason);
+  return sendAccepting(warnings, seen, termsFor(review.reason), review.reason);
 }

@@ -7,7 +7,7 @@ import {
   type RateBasis,
 } from '@haulgate/domain';
 import { readTyped } from '../../components/form/typedNumber';
-import { formatNumber } from '../../format/numbers';
+import { formatQuantity } from '../../format/numbers';
 
 export interface TypedRate {
   amount: string;
@@ -17,10 +17,10 @@ export interface TypedRate {
 }
 
 export const asTypedRate = ({ rateAmount, rateBasis, currency, distanceKm }: Rate): TypedRate => ({
-  amount: formatNumber(rateAmount),
+  amount: formatQuantity(rateAmount),
   rateBasis,
   currency,
-  distance: distanceKm === null ? '' : formatNumber(distanceKm),
+  distance: distanceKm === null ? '' : formatQuantity(distanceKm),
 });
 
 /** The rate that was typed, or null with what is wrong with each part. */

@@ -1,5 +1,6 @@
 import {
   crewBlockers,
+  masterKinds,
   placementWarnings,
   type Crew,
   type Driver,
@@ -10,7 +11,7 @@ import {
   type VehicleOption,
   type Vendor,
 } from '@haulgate/domain';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMe } from '../../store/account';
 import {
@@ -24,8 +25,10 @@ import { editDraft, useDrafts, type Draft } from './drafts';
 import { checkQuery } from './placementApi';
 import { asTypedRate, readRate, type TypedRate } from './typedRate';
 
+export const liveRules = ['vendor', 'vehicle', 'driver', 'rate'] as const;
+
 /** The placement form's values: the draft over the live placement, if any, with the rules applied. */
-export function usePlacementForm({ id, weightKg, placement: live }: ShipmentDetail) {
+export function usePlacementForm({ id, weightKg, timeline, placement: live }: ShipmentDetail) {
   const { currency } = useMe().organization;
   const draft = useDrafts((drafts) => drafts[id]);
   const [note, setNote] = useState<string>();
@@ -33,26 +36,39 @@ export function usePlacementForm({ id, weightKg, placement: live }: ShipmentDeta
   const startingRate: TypedRate = live
     ? asTypedRate(live)
     : { amount: '', rateBasis: 'trip', currency, distance: '' };
-  const typedRate: TypedRate = { ...startingRate, ...draft };
+  const typedRate = draft?.rate ?? startingRate;
   const reading = readRate(typedRate);
 
-  const idOf = (part: MasterKind) => (draft?.crew ? draft.crew[part]?.id : live?.[`${part}Id`]);
-  const check = useQuery(
-    checkQuery(id, {
-      vendorId: idOf('vendor'),
-      vehicleId: idOf('vehicle'),
-      driverId: idOf('driver'),
-      currency: typedRate.currency,
-    }),
-  );
+  const idOf = (part: MasterKind) =>
+    draft?.changedParts?.includes(part) ? draft.crew?.[part]?.id : live?.[`${part}Id`];
+  const chosenIds = {
+    vendorId: idOf('vendor'),
+    vehicleId: idOf('vehicle'),
+    driverId: idOf('driver'),
+  };
+  const check = useQuery({
+    ...checkQuery(id, { ...chosenIds, currency: typedRate.currency }),
+    placeholderData: keepPreviousData,
+  });
   // The server's copy knows of a driver deactivated, or a truck taken, since it was picked.
-  const { vendor = null, vehicle = null, driver = null } = check.data ?? draft?.crew ?? {};
-  const crew: Crew = { vendor, vehicle, driver };
-  const laneTotals = check.data?.laneTotals ?? [];
+  const copies = [check.data, draft?.crew];
+  const recordOf = <Part extends MasterKind>(part: Part) =>
+    copies.find((copy) => copy?.[part]?.id === idOf(part))?.[part] ?? null;
+  const crew: Crew = {
+    vendor: recordOf('vendor'),
+    vehicle: recordOf('vehicle'),
+    driver: recordOf('driver'),
+  };
+  const laneTotals = (!check.isPlaceholderData && check.data?.laneTotals) || [];
+
+  const keep = (edits: Draft) => editDraft(id, { ...edits, eventsSeen: timeline.length });
 
   function apply(change: CrewChange, edits: Draft = {}): void {
     setNote(change.note);
-    editDraft(id, { ...edits, crew: change.crew });
+    const changedParts = masterKinds.filter(
+      (part) => change.crew[part]?.id !== live?.[`${part}Id`],
+    );
+    keep({ ...edits, crew: change.crew, changedParts });
   }
 
   return {
@@ -69,7 +85,7 @@ export function usePlacementForm({ id, weightKg, placement: live }: ShipmentDeta
       rate: reading.amountProblem ?? reading.distanceProblem,
     },
     warnings: placementWarnings({ ...crew, rate: reading.rate, weightKg, laneTotals, live }),
-    setRate: (edits: Partial<TypedRate>) => editDraft(id, edits),
+    setRate: (edits: Partial<TypedRate>) => keep({ rate: { ...typedRate, ...edits } }),
     setVendor: (chosen: Vendor) => apply(chooseVendor(crew, chosen)),
     setDriver: (chosen: Driver) => apply(chooseDriver(crew, chosen), { driverSource: 'picked' }),
     setVehicle: (chosen: Vehicle & Partial<VehicleOption>) => {
@@ -79,7 +95,7 @@ export function usePlacementForm({ id, weightKg, placement: live }: ShipmentDeta
       apply(change, { driverSource: isLastDriver ? 'lastDriver' : source });
     },
     repeat: (earlier: LanePlacement) =>
-      apply(repeatCrew(earlier), { ...asTypedRate(earlier), driverSource: undefined }),
+      apply(repeatCrew(crew, earlier), { rate: asTypedRate(earlier), driverSource: undefined }),
     clear: () => {
       setNote(undefined);
       editDraft(id, null);

@@ -4,12 +4,10 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Failure } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
-import { useSettled } from '../../hooks/useSettled';
 import { open } from '../../navigation/routes';
 import { openSheet } from '../../navigation/sheets';
 import { useMe } from '../../store/account';
 import { showToast } from '../../store/toast';
-import { doubleTapMs } from '../../theme';
 import { RaiseConcernSheet } from '../concerns/RaiseConcernSheet';
 import { eventLooks } from '../history/eventLooks';
 import { MilestoneSheet } from './MilestoneSheet';
@@ -29,8 +27,6 @@ export function NextSteps({ shipment }: { shipment: ShipmentDetail }) {
     takeStep(shipment, path).catch(toastConflict),
   );
   const milestone = milestones.find(may);
-  // Close appears where Confirm just was, and must not catch the second half of a double tap.
-  const hasJustMoved = useSettled(shipment.status, doubleTapMs) !== shipment.status;
   const isOutdated = isRefusal(error, 'open_concerns') && shipment.openConcernCount === 0;
 
   return (
@@ -75,7 +71,7 @@ export function NextSteps({ shipment }: { shipment: ShipmentDetail }) {
             label="Close"
             icon="archive-outline"
             needsServer
-            disabled={hasJustMoved}
+
             isBusy={isBusy}
             onPress={() => run('/close')}
           />

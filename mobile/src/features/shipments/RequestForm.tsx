@@ -7,12 +7,12 @@ import {
   type RequestFields,
 } from '@haulgate/domain';
 import { useEffect, useRef, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
 import { BoundText } from '../../components/form/BoundText';
 import { Submit } from '../../components/form/Submit';
 import { typedNumber } from '../../components/form/typedNumber';
 import { useServerForm } from '../../components/form/useServerForm';
-import { Screen, Scroll } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Scroll, type ScrollHandle } from '../../components/Scroll';
 import { useToday } from '../../hooks/useClock';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { RequiredDateField } from './RequiredDateField';
@@ -42,11 +42,12 @@ interface Props {
   title: string;
   submitLabel: string;
   saved?: RequestFields;
+  isLocked?: boolean;
   onSave: (request: RequestFields) => Promise<void>;
   children?: ReactNode;
 }
 
-export function RequestForm({ title, submitLabel, saved, onSave, children }: Props) {
+export function RequestForm({ title, submitLabel, saved, isLocked, onSave, children }: Props) {
   const today = useToday();
   const schema = typedRequest.superRefine((request, context) => {
     for (const [field, message] of Object.entries(requestProblems(request, today, saved))) {
@@ -58,7 +59,7 @@ export function RequestForm({ title, submitLabel, saved, onSave, children }: Pro
     saved ? asTyped(saved) : blank,
     onSave,
   );
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useRef<ScrollHandle>(null);
   useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
   // After a conflict, the fields that were not typed in take their newly saved values.
@@ -72,7 +73,7 @@ export function RequestForm({ title, submitLabel, saved, onSave, children }: Pro
       footer={
         <>
           {children}
-          <Submit label={submitLabel} action={submit} />
+          <Submit label={submitLabel} action={submit} disabled={isLocked} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { hasDuty, matchesSearch, messages, type Shipment } from '@haulgate/domain';
+import { hasDuty, messages, type Shipment } from '@haulgate/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { List, PagedList } from '../../components/PagedList';
@@ -55,6 +55,7 @@ function useEmptyWords(
 }
 
 export function ShipmentList({ tab, filter }: { tab: TabName; filter: ShipmentFilter }) {
+  const me = useMe();
   const today = useToday();
   const isOffline = useIsOffline();
   const query = useSearchedList(shipmentsQuery(filter));
@@ -65,14 +66,10 @@ export function ShipmentList({ tab, filter }: { tab: TabName; filter: ShipmentFi
   );
   useEffect(() => void stockDetails(query.data), [query.data]);
 
-  const { q } = filter;
-  if (isOffline && q && !query.data) {
-    const matches = heldShipments().filter((shipment) => matchesSearch(shipment, q));
+  if (isOffline && !query.data) {
+    const matches = heldShipments(filter, me.id);
     const nothing = (
-      <Placeholder
-        {...noMatch}
-        hint="Offline, only the shipments saved on this device are searched."
-      />
+      <Placeholder {...noMatch} hint="Offline, only the shipments saved on this device can show." />
     );
     return <List data={matches} renderRow={renderRow} ListEmptyComponent={nothing} />;
   }

@@ -1,4 +1,4 @@
-import type { TimelineEvent } from '@haulgate/domain';
+import type { Status, TimelineEvent } from '@haulgate/domain';
 import { Notice } from '../../components/Notice';
 import { formatBriefMoment } from '../../format/times';
 import { dotted } from '../../format/words';
@@ -18,4 +18,8 @@ export function ShipmentNews({ events }: { events: TimelineEvent[] }) {
       )}
     />
   ));
+}
+
+export function Overtaken({ status }: { status: Status }) {
+  return <Notice tone="amber" text={`This shipment is now ${status}, so this cannot be saved.`} />;
 }

@@ -16,23 +16,14 @@ import { useAction } from '../../hooks/useAction';
 import { open } from '../../navigation/routes';
 import { useMe } from '../../store/account';
 import { showToast } from '../../store/toast';
-import { doubleTapMs, size, space } from '../../theme';
+import { size, space } from '../../theme';
 import { StatusTag } from '../history/eventLooks';
 import { takeStep } from './shipmentApi';
 
-// The next row slides under the thumb, where the second half of a double tap would acknowledge it too.
-let lastTapAt = 0;
-
-async function acknowledge(shipment: Shipment): Promise<void> {
-  if (Math.abs(Date.now() - lastTapAt) < doubleTapMs) return;
-  lastTapAt = Date.now();
-  showToast(
-    await takeStep(shipment, '/acknowledge').then(
-      () => `${shipment.reference} acknowledged`,
-      wordsFor,
-    ),
-  );
-}
+const acknowledge = (shipment: Shipment) =>
+  takeStep(shipment, '/acknowledge')
+    .then(() => `${shipment.reference} acknowledged`, wordsFor)
+    .then(showToast);
 
 function AcknowledgeLink({ shipment }: { shipment: Shipment }) {
   const { run, isBusy } = useAction(() => acknowledge(shipment));
@@ -105,5 +96,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: space.xs, padding: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   foot: { paddingHorizontal: space.lg },
-  footLine: { minHeight: size.target, rowGap: 0 },
+  footLine: { minHeight: size.target, rowGap: 0, alignContent: 'center' },
 });

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { CountedIcon, formatCount } from '../../components/CountedIcon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { radius, scaledLength, size, space, themedStyles } from '../../theme';
 import { useListFilter } from './listFilter';
 import { countsQuery } from './shipmentApi';
@@ -19,6 +20,7 @@ export function StatusTabBar({
   const styles = useStyles();
   const { chips, spansTabs, returnToTabs } = useListFilter();
   const counts = useQuery(countsQuery(chips.mine)).data;
+  if (useKeyboardOpen() && !isRail) return null;
 
   const tabs = tabNames.map((name, index) => {
     const { icon, statuses } = statusTabs[name];

@@ -1,5 +1,6 @@
 import {
   isOneOf,
+  matchesSearch,
   openStatuses,
   type Page,
   type Shipment,
@@ -9,7 +10,13 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { api } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { keptPages } from '../../services/offlineCopy';
-import { everyShipmentList, heldDetail, holdDetail, shipmentsQuery } from './shipmentApi';
+import {
+  everyShipmentList,
+  heldDetail,
+  holdDetail,
+  shipmentsQuery,
+  type ShipmentFilter,
+} from './shipmentApi';
 import { tabFilter, tabNames } from './statusTabs';
 
 type ShipmentList = InfiniteData<Page<Shipment>>;
@@ -45,11 +52,28 @@ export const stockTabs = () =>
     ),
   );
 
-/** Every shipment that a list on this device holds, each in its newest version. */
-export function heldShipments(): Shipment[] {
+/** For a list that was never loaded: the shipments in other lists on this device that fit its filter. */
+export function heldShipments(
+  { q, status, mine, concerns }: ShipmentFilter,
+  myId: string,
+): Shipment[] {
   const rows = queryClient
     .getQueriesData<ShipmentList>(everyShipmentList)
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
     .sort((a, b) => a.version - b.version);
-  return [...new Map(rows.map((row) => [row.id, row])).values()];
+  return [...new Map(rows.map((row) => [row.id, row])).values()].filter((row) => {
+    const unresolved =
+      heldDetail(row.id)?.concerns.filter(({ state }) => state !== 'resolved') ?? [];
+    return (
+      (!q || matchesSearch(row, q)) &&
+      (!status || status.split(',').includes(row.status)) &&
+      (!mine ||
+        [
+          row.createdBy,
+          row.dispatcherId,
+          ...unresolved.map(({ assigneeId }) => assigneeId),
+        ].includes(myId)) &&
+      (!concerns || unresolved.some(({ state }) => concerns === 'unresolved' || state === concerns))
+    );
+  });
 }

@@ -3,9 +3,12 @@ import { useState } from 'react';
 import { usePinned } from '../../hooks/usePinned';
 import { heldDetail } from './shipmentApi';
 
-/** Pins a form to the shipment that it opened on. `news` is what others did, once a conflict has shown it. */
-export function usePinnedShipment(shipment: ShipmentDetail) {
-  const [eventsAtOpening] = useState(shipment.timeline.length);
+/** Pins a form to the shipment that it opened on. `news` is what has happened beyond the events already seen. */
+export function usePinnedShipment(shipment: ShipmentDetail, eventsSeen = shipment.timeline.length) {
+  const [firstUnseen] = useState(eventsSeen);
   const pinned = usePinned(shipment, () => heldDetail(shipment.id));
-  return { ...pinned, news: pinned.seen.timeline.slice(eventsAtOpening) };
+  return {
+    ...pinned,
+    news: shipment.timeline.slice(firstUnseen).filter(({ kind }) => kind !== 'concern_commented'),
+  };
 }

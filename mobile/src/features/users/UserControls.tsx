@@ -16,7 +16,7 @@ export function UserControls({ user }: { user: User }) {
   const { run, error } = useAction((work: () => Promise<unknown>) => work());
   const handOver =
     user.role === 'dispatcher' || user.role === 'cmu'
-      ? ' Their open shipments and concerns go to a colleague.'
+      ? ' Its open shipments and concerns go to a colleague.'
       : '';
 
   async function changeRole(role: Role): Promise<void> {
@@ -32,7 +32,7 @@ export function UserControls({ user }: { user: User }) {
   async function toggleActive(): Promise<void> {
     const question = {
       title: `Deactivate ${brief(user.name)}?`,
-      body: `They are signed out at once.${handOver}`,
+      body: `The account is signed out at once.${handOver}`,
       yes: 'Deactivate',
     };
     if (!active || (await confirm(question))) await changeUser(id, { active: !active });

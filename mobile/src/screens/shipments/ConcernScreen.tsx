@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { Row } from '../../components/Layout';
 import { LoadingScreen } from '../../components/LoadingScreen';
-import { Screen, Scroll } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { Text } from '../../components/Text';
 import { CommentThread } from '../../features/concerns/CommentThread';
 import { concernQuery } from '../../features/concerns/concernApi';

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { LoadingScreen } from '../../components/LoadingScreen';
-import { Screen, Scroll } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { Scroll } from '../../components/Scroll';
 import { PersonCard } from '../../features/users/PersonCard';
 import { userQuery } from '../../features/users/userApi';
 import { UserControls } from '../../features/users/UserControls';

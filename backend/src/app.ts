@@ -3,6 +3,7 @@ import cookies from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import pino from 'pino';
 import type { Context } from './core/context';
 import { allowEmptyBodies } from './middlewares/allowEmptyBodies';
 import { sendError } from './middlewares/errors';
@@ -33,7 +34,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: trustedProxies,
     bodyLimit: 64 * 1024,
     requestTimeout: 30_000,
-    logger: { level: options.logLevel },
+    logger: { level: options.logLevel, stream: pino.destination({ sync: false }) },
     genReqId: () => randomUUID(),
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,

@@ -53,7 +53,7 @@ async function tell(context: Context, { bu, dispatcher }: Team, fleet: Truck[], 
   const then = { ...context, now: () => new Date(time) };
   const { request, ratePerTon } = found(demoLanes[story.lane], 'lane');
   const requiredDate = shiftDay(dayIn(bu.timeZone, then.now()), story.dueInDays);
-  let shipment = await createRequest(then, bu, { ...request, requiredDate, notes: null });
+  let shipment = (await createRequest(then, bu, { ...request, requiredDate, notes: null })).parse();
 
   const steps =
     story.status === 'cancelled'
@@ -64,10 +64,8 @@ async function tell(context: Context, { bu, dispatcher }: Team, fleet: Truck[], 
     time += 47 * 60_000;
     const rate = { rateAmount: ratePerTon, rateBasis: 'ton', currency: 'INR' };
     const placement = step === goLive && { ...takeTurn(fleet, request.vehicleType).crew, ...rate };
-    shipment = await step.run(then, dispatcher, shipment.id, {
-      version: shipment.version,
-      ...placement,
-    });
+    const body = { version: shipment.version, ...placement };
+    shipment = (await step.run(then, dispatcher, shipment.id, body)).parse();
   }
   if (!story.concern) return;
 

@@ -38,3 +38,13 @@ export function connect(connectionString: string, limits: pg.PoolConfig = {}): D
 }
 
 export const ping = (db: Database) => sql`select 1`.execute(db);
+
+/** Makes one of something for each database, when it is first asked for. */
+export function perDatabase<Thing>(make: (db: Database) => Thing): (db: Database) => Thing {
+  const made = new WeakMap<Database, Thing>();
+  return (db) => {
+    const thing = made.get(db) ?? make(db);
+    made.set(db, thing);
+    return thing;
+  };
+}

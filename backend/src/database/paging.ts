@@ -2,6 +2,7 @@ import { invalid, type Page } from '@haulgate/domain';
 import type { PageQuery } from '@haulgate/domain/queries';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { JsonText } from '../core/jsonText';
 import type { Database } from './connect';
 import type { Condition } from './fragments';
 
@@ -97,5 +98,27 @@ export async function selectPage<Item>(
   return toPage(
     await selectKeyed<Item>(db, sql.raw(list.item), list.ordering, source),
     query.limit,
+  );
+}
+
+/** One page from rows that may repeat, kept as text: for the one list that every screen reads. */
+export async function mergePage<Item>(
+  db: Database,
+  item: string,
+  source: RawBuilder<unknown>,
+  ordering: Ordering,
+  limit: number,
+): Promise<JsonText<Page<Item>>> {
+  const [keys, size] = [keyColumns(ordering), sql.lit(limit)];
+  const { rows } = await sql<{ items: string; last: unknown[] | null }>`
+    select array_to_string((array_agg(item))[1 : ${size}], ',') as items,
+      case when count(*) > ${size} then (array_agg(key))[${size}] end as last
+    from (
+      select distinct on (${keys}) ${sql.raw(item)} as item, json_build_array(${keys}) as key
+      from ${source} ${orderBy(ordering)} ${limitTo(limit + 1)}
+    ) page`.execute(db);
+  const { items, last } = rows[0] ?? {};
+  return new JsonText(
+    `{"items":[${items ?? ''}],"nextCursor":${JSON.stringify(last ? encodeCursor(last) : null)}}`,
   );
 }

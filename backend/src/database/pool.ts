@@ -16,13 +16,16 @@ const outageCodes = /^(08|25P03|40|53|57)/;
 const mostStatements = 500;
 const statementNames = new Map<string, string>();
 
-/** Named statements are planned once a connection. A LIKE is not: its plan depends on its pattern. */
+/** Marks SQL whose best plan depends on its values, as a search's does. */
+export const planEachTime = '/* plan each time */';
+
+/** A named statement is planned once for each connection. */
 function statementName(text: string, values: readonly unknown[]): string | undefined {
   if (values.length === 0) return undefined;
   if (
     !statementNames.has(text) &&
     statementNames.size < mostStatements &&
-    !text.includes(' like ')
+    !text.includes(planEachTime)
   ) {
     statementNames.set(text, `s${statementNames.size}`);
   }

@@ -104,6 +104,7 @@ export interface Tables {
       vehicleId: string | null;
       driverId: string | null;
       plateTerm: string | null;
+      summary: Shipment | null;
       statusAt: string;
       updatedAt: string;
     };

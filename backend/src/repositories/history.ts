@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connect';
 import { jsonObject, selectItem } from '../database/fragments';
 import type { Row } from '../database/tables';
-import { placementJson, shipmentJson } from './shipmentDetails';
+import { placementJson } from './shipmentDetails';
 
 export const insertTimelineEvent = (db: Database, event: Row<'timelineEvents'>) =>
   db.insertInto('timelineEvents').values(event).execute();
 
 const snapshotData = sql.raw(
-  `json_build_object('shipment', ${shipmentJson}, 'placement', ${placementJson})`,
+  `json_build_object('shipment', s.summary, 'placement', ${placementJson})`,
 );
 
 /** Copies the shipment and its placement as they stand in this transaction. */

@@ -13,6 +13,7 @@ import { fingerprint, needles, phraseTerm, searchTextOf } from '../core/keys';
 import type { Database } from '../database/connect';
 import { allOf, containsAny, selectItem } from '../database/fragments';
 import { keyTypes, selectPage, type Ordering } from '../database/paging';
+import { planEachTime } from '../database/pool';
 import { masterJson } from './masterJson';
 import { plateTerm } from './terms';
 
@@ -48,7 +49,7 @@ export const byName: Ordering = { keys: { 'm.sort_key': keyTypes.text, 'm.id': k
 export const masterFilters = (orgId: string, kind: MasterKind, query: MasterQuery) =>
   allOf(
     sql`m.org_id = ${orgId}`,
-    query.q && containsAny('m.search_text', needles(query.q)),
+    query.q && sql`${containsAny('m.search_text', needles(query.q))} ${sql.raw(planEachTime)}`,
     query.vendorId &&
       sql`${sql.raw(kind === 'vendor' ? 'm.id' : 'm.vendor_id')} = ${query.vendorId}`,
     query.active !== undefined && sql`m.active = ${sql.lit(query.active)}`,

@@ -1,20 +1,36 @@
+import DataLoader from 'dataloader';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Caller } from '../core/context';
-import type { Database } from '../database/connect';
+import { perDatabase, type Database } from '../database/connect';
 import type { Tables } from '../database/tables';
 
-export async function findCaller(db: Database, accessHash: Buffer, now: string) {
-  const { rows } = await sql<Caller & { active: boolean; isCurrent: boolean }>`
-    select u.id, u.org_id, u.name, u.role, u.active, o.time_zone, t.session_id,
-      least(t.access_expires_at, s.expires_at) > ${now} as is_current
+type Bearer = Caller & { active: boolean; accessHash: Buffer; expiresAt: string };
+
+async function findBearers(db: Database, accessHashes: readonly Buffer[]) {
+  // The subquery hides how many there are, so that PostgreSQL keeps one plan.
+  const { rows } = await sql<Bearer>`
+    select u.id, u.org_id, u.name, u.role, u.active, o.time_zone, t.session_id, t.access_hash,
+      least(t.access_expires_at, s.expires_at) as expires_at
     from token_pairs t
     join sessions s on s.org_id = t.org_id and s.id = t.session_id
     join users u on u.org_id = s.org_id and u.id = s.user_id
     join organizations o on o.id = u.org_id
-    where t.access_hash = ${accessHash}
+    where t.access_hash = any((select ${accessHashes}::bytea[])::bytea[])
   `.execute(db);
-  return rows.at(0);
+  return accessHashes.map((hash) => rows.find(({ accessHash }) => accessHash.equals(hash)));
 }
+
+const bearerLoaderOf = perDatabase(
+  (db) =>
+    new DataLoader((hashes: readonly Buffer[]) => findBearers(db, hashes), {
+      cache: false,
+      maxBatchSize: 100,
+      batchScheduleFn: setImmediate,
+    }),
+);
+
+/** Requests that arrive together share one query. Nothing is kept from one to the next. */
+export const findBearer = (db: Database, accessHash: Buffer) => bearerLoaderOf(db).load(accessHash);
 
 export const findSessionByRefreshHash = (db: Database, refreshHash: Buffer) =>
   db

@@ -1,16 +1,16 @@
-import type { Placement, Shipment, ShipmentDetail, TimelineEvent } from '@haulgate/domain';
-import { placementReply, shipmentReply } from '@haulgate/domain/replies';
+import type { Placement, ShipmentDetail, TimelineEvent } from '@haulgate/domain';
+import { placementReply } from '@haulgate/domain/replies';
 import { sql } from 'kysely';
+import { JsonText } from '../core/jsonText';
 import type { Database } from '../database/connect';
 import { jsonArray, jsonObject, selectItem, selectItems } from '../database/fragments';
 import { concernJson } from './concerns';
+import { shipmentFields } from './shipments';
 import { userName } from './users';
 
-const shipmentFields = shipmentReply.keyof().options;
 const ofShipment = 'where org_id = s.org_id and shipment_id = s.id';
 
-// Both read a shipment called s.
-export const shipmentJson = jsonObject<Shipment>('s', shipmentFields);
+/** Reads a shipment called s. */
 export const placementJson = `(
   select ${jsonObject<Placement>('p', placementReply.keyof().options)} from placements p ${ofShipment}
 )`;
@@ -46,11 +46,13 @@ const detailJson = sql.raw(
   }),
 );
 
-export const findDetail = (db: Database, orgId: string, id: string) =>
-  selectItem<ShipmentDetail>(
+export async function findDetail(db: Database, orgId: string, id: string) {
+  const text = await selectItem<string>(
     db,
-    sql`select ${detailJson} as item from shipments s where org_id = ${orgId} and id = ${id}`,
+    sql`select ${detailJson}::text as item from shipments s where org_id = ${orgId} and id = ${id}`,
   );
+  return text === undefined ? undefined : new JsonText<ShipmentDetail>(text);
+}
 
 export const findDetails = (db: Database, orgId: string, ids: string[]) =>
   selectItems<ShipmentDetail>(

@@ -11,18 +11,17 @@ import {
 } from '@haulgate/domain';
 import type { ShipmentQuery } from '@haulgate/domain/queries';
 import { sql } from 'kysely';
+import type { Serializable } from '../core/jsonText';
 import type { Database } from '../database/connect';
 import { allOf, literals, type Condition } from '../database/fragments';
 import {
   keyTypes,
   limitTo,
-  orderBy,
+  mergePage,
   pageWindow,
-  selectKeyed,
   toPage,
   type Ordering,
 } from '../database/paging';
-import { shipmentJson } from './shipmentDetails';
 import { searchBranches } from './shipmentSearch';
 
 interface Viewer {
@@ -71,7 +70,8 @@ async function planList(db: Database, viewer: Viewer, query: ShipmentQuery) {
   const ordering = isTab ? (isDue ? soonestDue : latestMoved) : newest;
   const window = pageWindow(ordering, query);
   const branch = (condition: Condition) =>
-    sql`(select s.* from shipments s where s.org_id = ${viewer.orgId} and ${condition} ${window})`;
+    sql`(select s.number, s.required_date, s.status_at, s.summary
+      from shipments s where s.org_id = ${viewer.orgId} and ${condition} ${window})`;
   if (isTab) return { ordering, branches: tabRanges(viewer, wanted, query.mine).map(branch) };
 
   const filters = allOf(
@@ -89,14 +89,16 @@ export async function listShipments(
   db: Database,
   viewer: Viewer,
   query: ShipmentQuery,
-): Promise<Page<Shipment>> {
+): Promise<Serializable<Page<Shipment>>> {
   const { ordering, branches } = await planList(db, viewer, query);
   if (branches.length === 0) return toPage([], query.limit);
-  const source = sql`(
-    select distinct on (${sql.raw(Object.keys(ordering.keys).join())}) s.*
-    from (${sql.join(branches, sql` union all `)}) s ${orderBy(ordering)} ${limitTo(query.limit + 1)}
-  ) s ${orderBy(ordering)}`;
-  return toPage(await selectKeyed(db, sql.raw(shipmentJson), ordering, source), query.limit);
+  return mergePage(
+    db,
+    's.summary',
+    sql`(${sql.join(branches, sql` union all `)}) s`,
+    ordering,
+    query.limit,
+  );
 }
 
 export async function countShipments(db: Database, viewer: Viewer, mine: boolean) {

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connect';
 import type { Condition } from '../database/fragments';
 import { limitTo } from '../database/paging';
+import { planEachTime } from '../database/pool';
 import { matchingTerms } from './terms';
 
 /** A search that matches more places and plates than this is sure to fill a page from recent rows. */
@@ -18,7 +19,7 @@ function referenceMatches(orgId: string, search: string): Condition[] {
   const { digits, runs } = readReferenceSearch(search);
   if (!digits) return runs.map(([first, last]) => sql`s.number between ${first} and ${last}`);
 
-  const holdsDigits = sql`substr(reference, 4) like ${`%${digits}%`}`;
+  const holdsDigits = sql`substr(reference, 4) like ${`%${digits}%`} ${sql.raw(planEachTime)}`;
   // One or two digits turn up within a few hundred rows. More are rare, and need the trigram index.
   if (digits.length < 3) return [holdsDigits];
   return [

@@ -1,8 +1,11 @@
-import { openStatuses } from '@haulgate/domain';
-import { sql, type Insertable, type Updateable } from 'kysely';
+import { openStatuses, pick } from '@haulgate/domain';
+import { shipmentReply } from '@haulgate/domain/replies';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/connect';
 import { literals, selectItems } from '../database/fragments';
-import type { Tables } from '../database/tables';
+import type { Row, Tables } from '../database/tables';
+
+export const shipmentFields = shipmentReply.keyof().options;
 
 const shipmentRow = (db: Database, orgId: string, id: string) =>
   db.selectFrom('shipments').selectAll().where('orgId', '=', orgId).where('id', '=', id);
@@ -18,11 +21,15 @@ export const insertShipment = (db: Database, shipment: Insertable<Tables['shipme
 
 export const updateShipment = (
   db: Database,
-  orgId: string,
-  id: string,
-  patch: Updateable<Tables['shipments']>,
+  shipment: Row<'shipments'>,
+  patch: Partial<Row<'shipments'>>,
 ) =>
-  db.updateTable('shipments').set(patch).where('orgId', '=', orgId).where('id', '=', id).execute();
+  db
+    .updateTable('shipments')
+    .set({ ...patch, summary: pick({ ...shipment, ...patch }, shipmentFields) })
+    .where('orgId', '=', shipment.orgId)
+    .where('id', '=', shipment.id)
+    .execute();
 
 export const findOpenShipmentIds = (db: Database, orgId: string, dispatcherId: string | null) =>
   selectItems<string>(

@@ -41,7 +41,7 @@ export function suggestTerms(db: Database, orgId: string, { kind, q }: Suggestio
 
 /** A query for the places and plates that a search matches. */
 export const matchingTerms = (orgId: string, search: string) => sql<{ id: string; kind: TermKind }>`
-  select id, kind from terms where org_id = ${orgId} and (
-    kind = 'place' and ${containsAny('search_text', [searchKey(search)])}
-    or kind = 'plate' and ${containsAny('search_text', codeNeedles(search))}
-  )`;
+  select id, kind from terms
+  where org_id = ${orgId} and kind = 'place' and ${containsAny('search_text', [searchKey(search)])}
+  union all select id, kind from terms
+  where org_id = ${orgId} and kind = 'plate' and ${containsAny('search_text', codeNeedles(search))}`;

@@ -3,6 +3,7 @@ import { noContentReply, refusalReply } from '@haulgate/domain/replies';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Caller, Context } from '../core/context';
+import { serialize, type Serializable } from '../core/jsonText';
 import { identifyCaller } from '../services/auth/identifyCaller';
 import type { UseCase } from '../services/shipments/writePath';
 
@@ -47,7 +48,7 @@ export function route<Input = undefined, Reply = void>(
   contract: Contract<Input, Reply> & { duty?: Duty },
   handle: (
     call: Exchange & { caller: Caller; id: string; input: Input },
-  ) => Promise<NoInfer<Reply>>,
+  ) => Promise<Serializable<NoInfer<Reply>>>,
 ): Route {
   return {
     ...contract,
@@ -75,7 +76,7 @@ export function publicRoute<Input = undefined, Reply = void>(
 /** A route into the write path, which parses the body itself once role and version have passed. */
 export function stepRoute<Reply>(
   contract: Contract<undefined, Reply>,
-  useCase: UseCase<Reply>,
+  useCase: UseCase<Serializable<NoInfer<Reply>>>,
 ): Route {
   const unparsed = route(contract, ({ context, caller, id, request }) =>
     useCase.run(context, caller, id, rawInput(request)),
@@ -86,7 +87,7 @@ export function stepRoute<Reply>(
 export function registerRoutes(scope: FastifyInstance, context: Context, routes: Route[]): void {
   // The schemas are here for /openapi.json. Each route parses its own input, after it knows who calls.
   scope.setValidatorCompiler(() => () => true);
-  scope.setSerializerCompiler(() => JSON.stringify);
+  scope.setSerializerCompiler(() => serialize);
 
   for (const { call, summary, input, reply, isPublic, answer } of routes) {
     const [method, url] = call.split(' ') as [Method, string];

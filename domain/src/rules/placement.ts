@@ -73,17 +73,18 @@ export const isHeld = (engagement: Engagement) => isOneOf(holdingStatuses, engag
 export const excessKg = (vehicle: Pick<Vehicle, 'capacityKg'>, weightKg: number) =>
   Math.max(0, Number(toHundredths(weightKg) - toHundredths(vehicle.capacityKg)) / 100);
 
+const figures = new Intl.NumberFormat('en');
+
 function compareWithLane(total: number, laneTotals: number[]): string | null {
   if (laneTotals.length < 3) return null;
   const sorted = [...laneTotals].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
   const twiceMedian =
     toHundredths(sorted[Math.floor(middle)] ?? 0) + toHundredths(sorted[Math.ceil(middle)] ?? 0);
-  if (toHundredths(total) > twiceMedian) return 'more than twice';
-  return toHundredths(total) * 4n < twiceMedian ? 'less than half' : null;
+  const usual = `this lane's usual ${figures.format(Math.round(Number(twiceMedian) / 200))}`;
+  if (toHundredths(total) > twiceMedian) return `more than twice ${usual}`;
+  return toHundredths(total) * 4n < twiceMedian ? `less than half ${usual}` : null;
 }
-
-const kilograms = new Intl.NumberFormat('en');
 
 /** What a dispatcher should know, and may accept, before going live. */
 export function placementWarnings(proposal: Proposal): PlacementWarning[] {
@@ -99,7 +100,7 @@ export function placementWarnings(proposal: Proposal): PlacementWarning[] {
   }
 
   if (vehicle && vehicle.id !== live?.vehicleId && weightKg > vehicle.capacityKg) {
-    const excess = kilograms.format(excessKg(vehicle, weightKg));
+    const excess = figures.format(excessKg(vehicle, weightKg));
     const message = `The load is ${excess} kg over the capacity of ${vehicle.registrationNo}.`;
     warnings.push({ code: 'over_capacity', message });
   }
@@ -108,7 +109,7 @@ export function placementWarnings(proposal: Proposal): PlacementWarning[] {
     const total = rateTotal(rate, weightKg);
     const comparison = total !== null && compareWithLane(total, laneTotals);
     if (comparison) {
-      const message = `The total is ${comparison} the usual for this lane. Check the amount and its basis.`;
+      const message = `The total is ${comparison} ${rate.currency}. Check the amount and its basis.`;
       warnings.push({ code: 'rate_unusual', message });
     }
   }

@@ -9,7 +9,7 @@ export const laneName = ({ origin, destination }: Pick<Shipment, 'origin' | 'des
   `${brief(origin)} → ${brief(destination)}`;
 
 /** Tab and bell counts stop here, so that counting costs the same however long a queue grows. */
-export const countLimit = 1000;
+export const countLimit = 100;
 
 export const takesSnapshot = (kind: EventKind) =>
   isOneOf(['placed', 'placement_edited', ...milestones, 'closed'], kind);

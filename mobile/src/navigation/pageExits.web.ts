@@ -1,9 +1,10 @@
-/** The browser has already stepped back by the time that a screen refuses to go. */
-export const undoBrowserBack = () =>
-  new Promise<unknown>((resolve) => {
-    addEventListener('popstate', resolve, { once: true });
-    history.forward();
-  });
+/** The browser steps back before a screen can refuse. React Navigation then steps forward again, if left alone. */
+export async function browserBackUndone(): Promise<void> {
+  if (window.event?.type !== 'popstate') return;
+  await new Promise((resolve) =>
+    addEventListener('popstate', () => setTimeout(resolve), { once: true }),
+  );
+}
 
 export function warnBeforeUnload(): () => void {
   const warn = (event: Event) => event.preventDefault();

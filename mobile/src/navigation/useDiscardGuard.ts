@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { confirm } from './confirm';
-import { undoBrowserBack, warnBeforeUnload } from './pageExits';
+import { browserBackUndone, warnBeforeUnload } from './pageExits';
 import { isFinished, useLeave } from './useLeave';
 
 const question = {
@@ -16,14 +16,14 @@ export function useDiscardGuard(hasTyped: boolean): void {
   const { key } = useRoute();
   const leave = useLeave();
 
-  async function ask(isBrowserBack: boolean): Promise<void> {
-    if (isBrowserBack) await undoBrowserBack();
+  async function ask(): Promise<void> {
+    await browserBackUndone();
     if (await confirm(question)) leave();
   }
 
   useEffect(() => (hasTyped ? warnBeforeUnload() : undefined), [hasTyped]);
   usePreventRemove(hasTyped, ({ data: { action } }) => {
     if (isFinished(key)) navigation.dispatch(action);
-    else void ask(action.type === 'RESET');
+    else void ask();
   });
 }

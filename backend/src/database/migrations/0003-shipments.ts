@@ -45,6 +45,8 @@ create table shipments (
   closed_at timestamptz(3) check (closed_at >= dispatched_at),
   open_concern_count integer not null default 0 check (open_concern_count >= 0),
   version integer not null default 0,
+  -- The row as a list shows it. Writing it once costs far less than building it for every read.
+  summary json,
   audit_seq integer not null default 0,
   audit_head bytea,
   primary key (org_id, id),

@@ -1,7 +1,7 @@
 import { accountInactive, forbidden, found, unauthenticated } from '@haulgate/domain';
 import type { Caller, Context } from '../../core/context';
 import { hashSecret } from '../../core/keys';
-import { findCaller, findStandings } from '../../repositories/sessions';
+import { findBearer, findStandings } from '../../repositories/sessions';
 import { findProfile, findUserRow } from '../../repositories/users';
 
 /** Reads the role and the active flag afresh: nothing about a user is cached between requests. */
@@ -10,9 +10,9 @@ export async function identifyCaller(
   accessToken: string | undefined,
 ): Promise<Caller> {
   if (!accessToken) throw unauthenticated();
-  const caller = await findCaller(context.db, hashSecret(accessToken), context.now().toISOString());
+  const caller = await findBearer(context.db, hashSecret(accessToken));
   if (caller && !caller.active) throw accountInactive();
-  if (!caller?.isCurrent) throw unauthenticated();
+  if (!caller || Date.parse(caller.expiresAt) <= context.now().getTime()) throw unauthenticated();
   return caller;
 }
 

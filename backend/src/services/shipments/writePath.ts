@@ -12,6 +12,7 @@ import {
 } from '@haulgate/domain';
 import type { z } from 'zod';
 import { transact, type Caller, type Context } from '../../core/context';
+import type { JsonText } from '../../core/jsonText';
 import { newId } from '../../core/keys';
 import { lockShared, rosterLock } from '../../database/locks';
 import type { Row } from '../../database/tables';
@@ -68,7 +69,7 @@ export async function recordChange(scene: Scene, change: Change): Promise<void> 
     at,
   });
   const statusAt = hasMoved ? at : shipment.statusAt;
-  await updateShipment(tx.db, orgId, shipmentId, {
+  await updateShipment(tx.db, shipment, {
     ...patch,
     ...head,
     version,
@@ -121,7 +122,7 @@ interface StepDefinition<Input extends z.ZodType> {
 /** Makes a use case that locks the shipment and checks role, version and transition before it runs. */
 export function shipmentStep<Input extends z.ZodType>(
   definition: StepDefinition<Input>,
-): UseCase<ShipmentDetail> {
+): UseCase<JsonText<ShipmentDetail>> {
   const { step, input, assigns, apply } = definition;
   return {
     input,

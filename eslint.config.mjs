@@ -59,6 +59,7 @@ export default defineConfig(
       parserOptions: { project: ['tsconfig.json', '{mobile,dev,push,push/worker}/tsconfig.json'] },
     },
   },
+  { files: ['mobile/metro.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright reads a fixture's needs from its first parameter, which may be none.
   { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   layer(['{backend,mobile,push}/**']),

@@ -15,7 +15,6 @@ const buildServer = () =>
     bundle: true,
     platform: 'node',
     format: 'esm',
-    sourcemap: true,
     external: Object.keys(backend.dependencies).filter((name) => !name.startsWith('@haulgate/')),
   });
 

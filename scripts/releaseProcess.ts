@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,6 +9,9 @@ import { generate } from 'selfsigned';
 import { fromRoot } from './expo';
 
 // For tests and the benchmark, which run the built backend as an operator would.
+
+const nodeFlags =
+  readFileSync(fromRoot('package.json'), 'utf8').match(/--max-old-space-size=\d+/) ?? [];
 
 export async function localCertificate() {
   const pems = await generate([{ name: 'commonName', value: 'localhost' }], {
@@ -29,7 +33,7 @@ export async function startRelease(settings: NodeJS.ProcessEnv, onLog?: (text: s
   const port = Number(settings.PORT ?? (await getPort()));
   const env = { PORT: String(port), PUBLIC_URL: `https://localhost:${port}`, ...settings };
   // Started away from the repository, so that no .env of the developer's is read.
-  const child = spawn(process.execPath, [fromRoot('backend/dist/server/main.mjs')], {
+  const child = spawn(process.execPath, [...nodeFlags, fromRoot('backend/dist/server/main.mjs')], {
     env,
     cwd: fromRoot('backend/dist'),
   });

@@ -76,27 +76,28 @@ test("check 4: Acknowledge shows the server's time and is audited", async ({ tea
   ]);
 });
 
-test('checks 5 and 6: Go live is refused without a driver, and with one takes a snapshot', async ({
-  team,
-  openPhone,
-}) => {
+async function placeAllButTheDriver(team, openPhone) {
   const { vehicle, driver } = await addCrew(team.admin);
   const shipment = await shipmentIn(team, 'acknowledged');
   const phone = await openPhone(team.dispatcher, at(shipment));
   await phone.tap('Create placement', /^Vehicle/, new RegExp(vehicle.registrationNo));
   await phone.type({ 'Rate amount': '₹45,000/-' });
+  return { phone, shipment, driver };
+}
 
-  await test.step('check 5', async () => {
-    await phone.tap('Go live');
-    await expect(phone.page.getByRole('alert')).toContainText('Choose a driver.');
-    expect((await team.bu.get(at(shipment))).status).toBe('acknowledged');
-  });
-  await test.step('check 6', async () => {
-    await phone.tap(/^Driver Choose/, new RegExp(`^${driver.name}`), 'Go live');
-    await phone.sees('Placed');
-    await phone.sees('₹45,000.00 per trip');
-    await expect(phone.text('View snapshot')).toHaveCount(1);
-  });
+test('check 5: Go live without a driver is refused with a message', async ({ team, openPhone }) => {
+  const { phone, shipment } = await placeAllButTheDriver(team, openPhone);
+  await phone.tap('Go live');
+  await expect(phone.page.getByRole('alert')).toContainText('Choose a driver.');
+  expect((await team.bu.get(at(shipment))).status).toBe('acknowledged');
+});
+
+test('check 6: a complete placement goes live, with one snapshot', async ({ team, openPhone }) => {
+  const { phone, driver } = await placeAllButTheDriver(team, openPhone);
+  await phone.tap(/^Driver Choose/, new RegExp(`^${driver.name}`), 'Go live');
+  await phone.sees('Placed');
+  await phone.sees('₹45,000.00 per trip');
+  await expect(phone.text('View snapshot')).toHaveCount(1);
 });
 
 test('check 7: Mark loaded is not on offer before Received, and a direct call is refused', async ({

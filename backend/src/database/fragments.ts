@@ -31,6 +31,10 @@ export type Condition = RawBuilder<unknown>;
 export const allOf = (...conditions: (Condition | false | '' | null | undefined)[]): Condition =>
   sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
 
+/** An array whose length the planner cannot see. If it could, it would plan each call anew. */
+export const arrayOf = (type: 'uuid' | 'bytea', values: readonly unknown[]) =>
+  sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+
 /** A condition that `column` holds one of `texts`, in which `%`, `_` and `\` are plain text. */
 export function containsAny(column: string, texts: string[]): Condition {
   const patterns = texts.map((text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`);

@@ -8,7 +8,14 @@ import type { PageQuery } from '@haulgate/domain/queries';
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../core/context';
 import type { Database } from '../database/connect';
-import { allOf, jsonObject, selectItem, selectItems, type Condition } from '../database/fragments';
+import {
+  allOf,
+  arrayOf,
+  jsonObject,
+  selectItem,
+  selectItems,
+  type Condition,
+} from '../database/fragments';
 import { keyTypes, limitTo, selectPage } from '../database/paging';
 
 type Recipient = Pick<Caller, 'orgId' | 'id'>;
@@ -48,7 +55,7 @@ export const insertNotifications = (
         select id from sessions where org_id = u.org_id and user_id = u.id and push_token is not null
           and expires_at > ${notice.createdAt} and id <> ${actor.sessionId}
       )
-    from users u where u.org_id = ${actor.orgId} and u.id = any(${recipientIds}) and u.active
+    from users u where u.org_id = ${actor.orgId} and u.id = any(${arrayOf('uuid', recipientIds)}) and u.active
     returning user_id as item`,
   );
 

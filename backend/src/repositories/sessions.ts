@@ -2,12 +2,12 @@ import DataLoader from 'dataloader';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Caller } from '../core/context';
 import { perDatabase, type Database } from '../database/connect';
+import { arrayOf } from '../database/fragments';
 import type { Tables } from '../database/tables';
 
 type Bearer = Caller & { active: boolean; accessHash: Buffer; expiresAt: string };
 
 async function findBearers(db: Database, accessHashes: readonly Buffer[]) {
-  // The subquery hides how many there are, so that PostgreSQL keeps one plan.
   const { rows } = await sql<Bearer>`
     select u.id, u.org_id, u.name, u.role, u.active, o.time_zone, t.session_id, t.access_hash,
       least(t.access_expires_at, s.expires_at) as expires_at
@@ -15,7 +15,7 @@ async function findBearers(db: Database, accessHashes: readonly Buffer[]) {
     join sessions s on s.org_id = t.org_id and s.id = t.session_id
     join users u on u.org_id = s.org_id and u.id = s.user_id
     join organizations o on o.id = u.org_id
-    where t.access_hash = any((select ${accessHashes}::bytea[])::bytea[])
+    where t.access_hash = any(${arrayOf('bytea', accessHashes)})
   `.execute(db);
   return accessHashes.map((hash) => rows.find(({ accessHash }) => accessHash.equals(hash)));
 }

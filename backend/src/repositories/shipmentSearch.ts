@@ -1,7 +1,7 @@
 import { readReferenceSearch } from '@haulgate/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connect';
-import type { Condition } from '../database/fragments';
+import { arrayOf, type Condition } from '../database/fragments';
 import { limitTo } from '../database/paging';
 import { planEachTime } from '../database/pool';
 import { matchingTerms } from './terms';
@@ -56,7 +56,9 @@ export async function searchBranches(
     const ids = terms.filter((term) => term.kind === kind).map((term) => term.id);
     if (ids.length === 0) continue;
     const newestOfTerm = branch(sql`${sql.raw(column)} = term`);
-    branches.push(sql`(select s.* from unnest(${ids}::uuid[]) term, lateral ${newestOfTerm} s)`);
+    branches.push(
+      sql`(select s.* from unnest(${arrayOf('uuid', ids)}) term, lateral ${newestOfTerm} s)`,
+    );
   }
   return branches;
 }

@@ -1,29 +1,27 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { Animated, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { motionMs } from '../theme';
+import { motionMs, sheetRise } from '../theme';
 
-/** Slides its content in once, from `x` and `y` away. */
-export function Entrance({ x = 0, y = 0, style, ...rest }: ViewProps & { x?: number; y?: number }) {
-  const isStill = useReducedMotion() || (x === 0 && y === 0);
-  const [offset] = useState(() => new Animated.ValueXY({ x, y }));
+export interface EntranceProps extends ViewProps {
+  from?: 'right' | 'below';
+}
+
+/** Raises a sheet. A phone's own stack slides in the screens. */
+export function Entrance({ from, style, ...rest }: EntranceProps) {
+  const rises = !useReducedMotion() && from === 'below';
+  const [translateY] = useState(() => new Animated.Value(sheetRise));
 
   useEffect(() => {
-    if (isStill) return;
-    const slide = Animated.timing(offset, {
-      toValue: { x: 0, y: 0 },
+    if (!rises) return;
+    const rise = Animated.timing(translateY, {
+      toValue: 0,
       duration: motionMs,
-      easing: Easing.out((progress) => Easing.cubic(progress)),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
-    slide.start();
-    return () => slide.stop();
-  }, [isStill, offset]);
+    rise.start();
+    return () => rise.stop();
+  }, [rises, translateY]);
 
-  return (
-    <Animated.View
-      style={[style, !isStill && { transform: offset.getTranslateTransform() }]}
-      {...rest}
-    />
-  );
+  return <Animated.View style={[style, rises && { transform: [{ translateY }] }]} {...rest} />;
 }

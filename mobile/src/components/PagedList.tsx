@@ -40,8 +40,9 @@ export function List<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       tabIndex={0}
-      initialNumToRender={6}
-      maxToRenderPerBatch={3}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       {...rest}
     />

@@ -1,7 +1,7 @@
 import { messages } from '@haulgate/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useEdges } from '../hooks/useKeyboardOpen';
 import { formatMoment } from '../format/times';
 import { useIsOffline } from '../store/connection';
@@ -42,8 +42,6 @@ export function Screen({ title, start, end, footer, loadedAt, children }: Props)
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useEdges();
-  // A phone's own stack slides its screens. A browser's does not.
-  const slide = Platform.OS === 'web' && !start ? space.xxl : 0;
   return (
     <Layer style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <View style={[styles.header, { paddingTop: top, minHeight: size.header + top }]}>
@@ -58,7 +56,7 @@ export function Screen({ title, start, end, footer, loadedAt, children }: Props)
       <OfflineBanner loadedAt={loadedAt} />
       <Entrance
         role="main"
-        x={slide}
+        from={start ? undefined : 'right'}
         style={[styles.body, !footer && !start && { paddingBottom: bottom }]}
       >
         {children}

@@ -31,7 +31,7 @@ export function Sheet({ title, footer, holdsList, children }: Props) {
         aria-modal
         accessibilityViewIsModal
         aria-label={title}
-        y={160}
+        from="below"
         style={[styles.sheet, holdsList && styles.tall, { paddingBottom: bottom }]}
       >
         <View style={styles.header}>

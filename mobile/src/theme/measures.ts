@@ -10,3 +10,5 @@ export const railFrom = 900;
 export const readableColumn = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
 
 export const motionMs = 200;
+
+export const sheetRise = 160;

@@ -26,7 +26,7 @@ async function raiseAlerts({ items, waiting }: Delivery, era: number): Promise<v
   const untold = unseen.length + toCome - memory.summedUp;
   const needsSummary = untold > mostSeparateAlerts;
   const summary = {
-    id: 'summary',
+    id: `summary-${items[0]?.id}`,
     title: `${untold} shipment updates`,
     body: 'They came while you were away.',
     shipmentId: null,

@@ -45,7 +45,6 @@ function StatusTab({ route, navigation }: BottomTabScreenProps<TabRoutes>) {
 
   return (
     <>
-      <ListControls />
       <ShipmentList tab={route.name} filter={filterFor(route.name)} />
       {hasDuty(me, 'createRequests') && (
         <FloatingButton label="New request" onPress={startRequest} />
@@ -74,9 +73,14 @@ export function HomeScreen() {
     <Screen title="Shipments" start={menu} end={<Bell />} loadedAt={loadedAt}>
       <PushBanner />
       <ListFilterContext value={filter}>
+        {!isRail && <ListControls />}
         <Tabs.Navigator
           tabBar={(props) => <StatusTabBar {...props} isRail={isRail} />}
-          screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+          screenOptions={{
+            header: () => <ListControls />,
+            headerShown: isRail,
+            tabBarPosition: isRail ? 'left' : 'bottom',
+          }}
           screenListeners={({ route }) => ({ focus: () => setTab(route.name) })}
         >
           {tabNames.map((name) => (

@@ -1,6 +1,6 @@
 import { hasDuty, mayTakeStep } from '@haulgate/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { LoadingScreen } from '../../components/LoadingScreen';
@@ -24,6 +24,8 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>) {
   const me = useMe();
   const query = useQuery(shipmentQuery(route.params.id));
   const [isScrolled, setScrolled] = useState(false);
+  // The timeline is below the fold, so the first frame need not wait for it.
+  const showsTimeline = useDeferredValue(true, false);
   const shipment = query.data;
   if (!shipment) return <LoadingScreen title="Shipment" query={query} />;
 
@@ -61,8 +63,8 @@ export function ShipmentScreen({ route }: ScreenProps<'Shipment'>) {
         <RequestPanel shipment={shipment} />
         <PlacementPanel shipment={shipment} />
         {shipment.status !== 'cancelled' && <MilestonePanel shipment={shipment} />}
-        <TimelinePanel shipment={shipment} />
-        <CancelButton shipment={shipment} />
+        {showsTimeline && <TimelinePanel shipment={shipment} />}
+        {showsTimeline && <CancelButton shipment={shipment} />}
       </Scroll>
     </Screen>
   );

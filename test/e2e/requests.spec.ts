@@ -87,7 +87,10 @@ test('the second half of a double tap presses nothing that the first put under t
   const phone = await openPhone(team.dispatcher);
   await phone.sees('SR-000002');
   // With its clock stopped, the page finds any two taps quick, however slow this machine is.
-  await phone.page.evaluate(() => (performance.now = () => 1e9));
+  await phone.page.evaluate(() => {
+    const stoppedAt = performance.now();
+    performance.now = () => stoppedAt;
+  });
   async function doubleTap(name, whatAppears) {
     await phone.button(name).hover();
     for (const isSecond of [false, true]) {

@@ -1,7 +1,7 @@
-import DataLoader from 'dataloader';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Caller } from '../core/context';
-import { perDatabase, type Database } from '../database/connect';
+import { batched } from '../database/batched';
+import type { Database } from '../database/connect';
 import { arrayOf } from '../database/fragments';
 import type { Tables } from '../database/tables';
 
@@ -20,17 +20,7 @@ async function findBearers(db: Database, accessHashes: readonly Buffer[]) {
   return accessHashes.map((hash) => rows.find(({ accessHash }) => accessHash.equals(hash)));
 }
 
-const bearerLoaderOf = perDatabase(
-  (db) =>
-    new DataLoader((hashes: readonly Buffer[]) => findBearers(db, hashes), {
-      cache: false,
-      maxBatchSize: 100,
-      batchScheduleFn: setImmediate,
-    }),
-);
-
-/** Requests that arrive together share one query. Nothing is kept from one to the next. */
-export const findBearer = (db: Database, accessHash: Buffer) => bearerLoaderOf(db).load(accessHash);
+export const findBearer = batched(findBearers);
 
 export const findSessionByRefreshHash = (db: Database, refreshHash: Buffer) =>
   db

@@ -2,8 +2,9 @@ import type { Placement, ShipmentDetail, TimelineEvent } from '@haulgate/domain'
 import { placementReply } from '@haulgate/domain/replies';
 import { sql } from 'kysely';
 import { JsonText } from '../core/jsonText';
+import { batched } from '../database/batched';
 import type { Database } from '../database/connect';
-import { jsonArray, jsonObject, selectItem, selectItems } from '../database/fragments';
+import { arrayOf, jsonArray, jsonObject, selectItems } from '../database/fragments';
 import { concernJson } from './concerns';
 import { shipmentFields } from './shipments';
 import { userName } from './users';
@@ -46,16 +47,21 @@ const detailJson = sql.raw(
   }),
 );
 
-export async function findDetail(db: Database, orgId: string, id: string) {
-  const text = await selectItem<string>(
+async function selectDetails(db: Database, keys: readonly Pick<ShipmentDetail, 'orgId' | 'id'>[]) {
+  const column = (name: 'orgId' | 'id') =>
+    arrayOf(
+      'uuid',
+      keys.map((key) => key[name]),
+    );
+  const texts = await selectItems<string | null>(
     db,
-    sql`select ${detailJson}::text as item from shipments s where org_id = ${orgId} and id = ${id}`,
+    sql`select (
+      select ${detailJson}::text from shipments s where org_id = wanted.org_id and id = wanted.id
+    ) as item
+    from unnest(${column('orgId')}, ${column('id')}) with ordinality wanted (org_id, id, position)
+    order by position`,
   );
-  return text === undefined ? undefined : new JsonText<ShipmentDetail>(text);
+  return texts.map((text) => (text === null ? undefined : new JsonText<ShipmentDetail>(text)));
 }
 
-export const findDetails = (db: Database, orgId: string, ids: string[]) =>
-  selectItems<ShipmentDetail>(
-    db,
-    sql`select ${detailJson} as item from shipments s where org_id = ${orgId} and id = any(${ids})`,
-  );
+export const findDetail = batched(selectDetails);

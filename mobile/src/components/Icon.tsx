@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors, type Tone } from '../theme';
@@ -34,7 +35,7 @@ function Truck({ size, color, isFilled }: { size: number; color: string; isFille
 }
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
-export function Icon({ name, size = 20, tone = 'neutral' }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'neutral' }: Props) {
   const shade = useColors()[tone];
   const color = typeof shade === 'string' ? shade : shade.ink;
   return (
@@ -49,4 +50,4 @@ export function Icon({ name, size = 20, tone = 'neutral' }: Props) {
       )}
     </View>
   );
-}
+});

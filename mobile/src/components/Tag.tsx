@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, useColors, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -10,7 +11,7 @@ export interface TagProps {
 }
 
 /** A state, as an icon and a word beside its colour. */
-export function Tag({ label, icon, tone }: TagProps) {
+export const Tag = memo(function Tag({ label, icon, tone }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[tone].tint }]}>
       <Icon name={icon} size={13} tone={tone} />
@@ -19,7 +20,7 @@ export function Tag({ label, icon, tone }: TagProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, useColors, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
-export function Tile({
+export const Tile = memo(function Tile({
   icon,
   tone = 'primary',
   side = size.tile,
@@ -22,6 +23,6 @@ export function Tile({
       <Icon name={icon} tone={tone} size={side / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

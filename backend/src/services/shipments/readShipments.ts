@@ -2,21 +2,21 @@ import { found } from '@haulgate/domain';
 import type { ShipmentQuery, SuggestionQuery } from '@haulgate/domain/queries';
 import type { Caller, Context } from '../../core/context';
 import { findSnapshot } from '../../repositories/history';
-import { findDetail, findDetails } from '../../repositories/shipmentDetails';
+import { findDetail } from '../../repositories/shipmentDetails';
 import { countShipments, listShipments } from '../../repositories/shipmentLists';
 import { suggestTerms } from '../../repositories/terms';
 
 export const readShipment = async ({ db }: Context, { orgId }: Caller, id: string) =>
-  found(await findDetail(db, orgId, id), 'shipment');
+  found(await findDetail(db, { orgId, id }), 'shipment');
 
-export const readShipmentsById = async (
+export async function readShipmentsById(
   { db }: Context,
   { orgId }: Caller,
   { ids }: { ids: string[] },
-) => ({
-  items: await findDetails(db, orgId, ids),
-  nextCursor: null,
-});
+) {
+  const details = await Promise.all(ids.map((id) => findDetail(db, { orgId, id })));
+  return { items: details.flatMap((detail) => detail?.parse() ?? []), nextCursor: null };
+}
 
 export const readShipments = ({ db }: Context, caller: Caller, query: ShipmentQuery) =>
   listShipments(db, caller, query);

@@ -21,6 +21,7 @@ import { formatDay, nameOfDay } from '../../format/times';
 import { dotted } from '../../format/words';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useLeave } from '../../navigation/useLeave';
 import { useMe } from '../../store/account';
 import { Overtaken, ShipmentNews } from '../shipments/ShipmentNews';
@@ -45,6 +46,7 @@ export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
   const { weightKg, requiredDate, placement: live } = seen;
   const form = usePlacementForm(seen);
   const [openedOnDraft, setOpenedOnDraft] = useState(form.hasDraft);
+  const repeat = useStableCallback(form.repeat);
   const [hasTried, setTried] = useState(false);
   const missing = liveRules.flatMap((rule) => form.blockers[rule] ?? []).join(' ');
   const isOpenToMe = mayTakeStep(live ? 'editPlacement' : 'place', me, shipment);
@@ -123,7 +125,7 @@ export function PlacementForm({ shipment }: { shipment: ShipmentDetail }) {
             action={<Button label="Start over" look="link" onPress={startOver} />}
           />
         )}
-        {!live && <RecentOnLane shipmentId={seen.id} onUse={form.repeat} />}
+        {!live && <RecentOnLane shipmentId={seen.id} onUse={repeat} />}
         {form.isCrewKnown ? (
           <>
             <CrewCard shipment={seen} form={form} showsMissing={hasTried} />

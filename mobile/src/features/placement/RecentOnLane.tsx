@@ -1,5 +1,6 @@
 import { brief, type LanePlacement } from '@haulgate/domain';
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
@@ -11,7 +12,7 @@ import { radius, scaledLength, space, themedStyles } from '../../theme';
 import { availabilityOf } from '../masters/Standing';
 import { laneQuery } from './placementApi';
 
-export function RecentOnLane({
+export const RecentOnLane = memo(function RecentOnLane({
   shipmentId,
   onUse,
 }: {
@@ -67,7 +68,7 @@ export function RecentOnLane({
       </ScrollView>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   strip: { marginHorizontal: -space.lg },

@@ -31,6 +31,9 @@ export type Condition = RawBuilder<unknown>;
 export const allOf = (...conditions: (Condition | false | '' | null | undefined)[]): Condition =>
   sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
 
+/** The primary key of a row that an organization owns. */
+export const hasKey = (orgId: string, id: string) => sql<boolean>`org_id = ${orgId} and id = ${id}`;
+
 /** An array whose length the planner cannot see. If it could, it would plan each call anew. */
 export const arrayOf = (type: 'uuid' | 'bytea', values: readonly unknown[]) =>
   sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;

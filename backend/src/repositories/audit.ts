@@ -3,7 +3,7 @@ import type { AuditQuery } from '@haulgate/domain/queries';
 import { sql } from 'kysely';
 import type { Caller } from '../core/context';
 import type { Database } from '../database/connect';
-import { allOf, jsonObject } from '../database/fragments';
+import { allOf, hasKey, jsonObject } from '../database/fragments';
 import { keyTypes, selectPage } from '../database/paging';
 import type { AuditedTable, Row } from '../database/tables';
 
@@ -22,13 +22,12 @@ export const lockChainHead = (db: Database, { table, orgId, id }: Subject): Prom
   db
     .selectFrom(table)
     .select(['auditSeq', 'auditHead'])
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
+    .where(hasKey(orgId, id))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
 
 export const saveChainHead = (db: Database, { table, orgId, id }: Subject, head: ChainHead) =>
-  db.updateTable(table).set(head).where('orgId', '=', orgId).where('id', '=', id).execute();
+  db.updateTable(table).set(head).where(hasKey(orgId, id)).execute();
 
 export async function hasAuditEntries(db: Database, { table, orgId, id }: Subject) {
   const entry = await db

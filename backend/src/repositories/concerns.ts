@@ -2,7 +2,7 @@ import type { Concern, ConcernDetail } from '@haulgate/domain';
 import { concernReply } from '@haulgate/domain/replies';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../database/connect';
-import { jsonArray, jsonObject, selectItem, selectItems } from '../database/fragments';
+import { hasKey, jsonArray, jsonObject, selectItem, selectItems } from '../database/fragments';
 import type { Row, Tables } from '../database/tables';
 import { userName } from './users';
 
@@ -51,8 +51,7 @@ export const updateConcern = (
   orgId: string,
   id: string,
   patch: Updateable<Tables['concerns']>,
-) =>
-  db.updateTable('concerns').set(patch).where('orgId', '=', orgId).where('id', '=', id).execute();
+) => db.updateTable('concerns').set(patch).where(hasKey(orgId, id)).execute();
 
 export const findHeldConcerns = (
   db: Database,
@@ -67,12 +66,7 @@ export const findHeldConcerns = (
     .execute();
 
 export const findComment = (db: Database, orgId: string, id: string) =>
-  db
-    .selectFrom('concernComments')
-    .selectAll()
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
-    .executeTakeFirst();
+  db.selectFrom('concernComments').selectAll().where(hasKey(orgId, id)).executeTakeFirst();
 
 export const insertComment = (db: Database, comment: Row<'concernComments'>) =>
   db.insertInto('concernComments').values(comment).execute();

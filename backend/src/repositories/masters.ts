@@ -11,7 +11,7 @@ import type { MasterQuery } from '@haulgate/domain/queries';
 import { sql } from 'kysely';
 import { fingerprint, needles, phraseTerm, searchTextOf } from '../core/keys';
 import type { Database } from '../database/connect';
-import { allOf, containsAny, selectItem } from '../database/fragments';
+import { allOf, containsAny, hasKey, selectItem } from '../database/fragments';
 import { keyTypes, selectPage, type Ordering } from '../database/paging';
 import { planEachTime } from '../database/pool';
 import { masterJson } from './masterJson';
@@ -79,9 +79,8 @@ export async function findMaster(db: Database, orgId: string, kind: MasterKind, 
 export const lockMaster = (db: Database, orgId: string, kind: MasterKind, id: string) =>
   db
     .selectFrom(tableOf(kind))
-    .select(['orgId', 'id', 'auditSeq', 'auditHead'])
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
+    .select('id')
+    .where(hasKey(orgId, id))
     .forNoKeyUpdate()
     .executeTakeFirst();
 
@@ -120,9 +119,8 @@ export const updateMaster = (
   db
     .updateTable(tableOf(kind))
     .set({ ...fields, ...lookupColumns(fields) })
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
+    .where(hasKey(orgId, id))
     .execute();
 
 export const deleteMasterRow = (db: Database, orgId: string, kind: MasterKind, id: string) =>
-  db.deleteFrom(tableOf(kind)).where('orgId', '=', orgId).where('id', '=', id).execute();
+  db.deleteFrom(tableOf(kind)).where(hasKey(orgId, id)).execute();

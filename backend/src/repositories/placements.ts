@@ -10,7 +10,7 @@ import type { PlacementCheckQuery } from '@haulgate/domain/queries';
 import { sql } from 'kysely';
 import { fingerprint, phraseTerm } from '../core/keys';
 import type { Database } from '../database/connect';
-import { jsonObject, selectItems, type Condition } from '../database/fragments';
+import { hasKey, jsonObject, selectItems, type Condition } from '../database/fragments';
 import type { Row } from '../database/tables';
 import { masterJson } from './masterJson';
 import { tableOf } from './masters';
@@ -45,8 +45,7 @@ export async function savePlacement(db: Database, shipment: ShipmentRow, placeme
     await db
       .updateTable(tableOf(kind))
       .set({ everPlaced: true, ...(kind === 'vehicle' && { lastDriverId: placement.driverId }) })
-      .where('orgId', '=', orgId)
-      .where('id', '=', placement[`${kind}Id`])
+      .where(hasKey(orgId, placement[`${kind}Id`]))
       .execute();
   }
 }

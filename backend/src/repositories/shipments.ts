@@ -2,13 +2,13 @@ import { openStatuses, pick } from '@haulgate/domain';
 import { shipmentReply } from '@haulgate/domain/replies';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/connect';
-import { literals, selectItems } from '../database/fragments';
+import { hasKey, literals, selectItems } from '../database/fragments';
 import type { Row, Tables } from '../database/tables';
 
 export const shipmentFields = shipmentReply.keyof().options;
 
 const shipmentRow = (db: Database, orgId: string, id: string) =>
-  db.selectFrom('shipments').selectAll().where('orgId', '=', orgId).where('id', '=', id);
+  db.selectFrom('shipments').selectAll().where(hasKey(orgId, id));
 
 export const findShipment = (db: Database, orgId: string, id: string) =>
   shipmentRow(db, orgId, id).executeTakeFirst();
@@ -27,8 +27,7 @@ export const updateShipment = (
   db
     .updateTable('shipments')
     .set({ ...patch, summary: pick({ ...shipment, ...patch }, shipmentFields) })
-    .where('orgId', '=', shipment.orgId)
-    .where('id', '=', shipment.id)
+    .where(hasKey(shipment.orgId, shipment.id))
     .execute();
 
 export const findOpenShipmentIds = (db: Database, orgId: string, dispatcherId: string | null) =>

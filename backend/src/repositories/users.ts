@@ -13,6 +13,7 @@ import type { Database } from '../database/connect';
 import {
   allOf,
   containsAny,
+  hasKey,
   jsonArray,
   jsonObject,
   literals,
@@ -71,7 +72,7 @@ export const listUsers = selectUsers<User>(userJson);
 export const listPeople = selectUsers<Person>(personJson);
 
 const userRow = (db: Database, orgId: string, id: string) =>
-  db.selectFrom('users').selectAll().where('orgId', '=', orgId).where('id', '=', id);
+  db.selectFrom('users').selectAll().where(hasKey(orgId, id));
 
 export const findUserRow = (db: Database, orgId: string, id: string) =>
   userRow(db, orgId, id).executeTakeFirst();
@@ -103,8 +104,7 @@ export const updateUser = (db: Database, user: Row<'users'>, patch: Updateable<T
   db
     .updateTable('users')
     .set({ ...patch, searchText: searchText({ ...user, ...patch }) })
-    .where('orgId', '=', user.orgId)
-    .where('id', '=', user.id)
+    .where(hasKey(user.orgId, user.id))
     .execute();
 
 /** Those in a role who can sign in. */

@@ -43,6 +43,13 @@ test('an alert is owed to a device until that device confirms it', async () => {
   await expect.poll(() => dispatcher.post('/me/deliveries')).toEqual({ items: [], waiting: 0 });
 });
 
+test('a device that registers several times at once is audited once', async () => {
+  const { bu, admin } = team;
+  await Promise.all(Array.from({ length: 8 }, () => bu.put('/me/push-token', { token: 'phone' })));
+  const { items } = await admin.get(`/audit?action=device_registered&actorId=${bu.id}`);
+  expect(items).toHaveLength(1);
+});
+
 test('only the device that acted stays silent', async () => {
   const shipment = await shipmentIn(team, 'requested');
   const { accessToken } = await backend.stranger.post('/auth/sign-in', {
